@@ -1,0 +1,3 @@
+import { loadSkia } from '@/render/skia';
+
+beforeAll(() => loadSkia(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')));
