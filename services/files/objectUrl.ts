@@ -1,0 +1,4 @@
+export function objectUrl(blob: Blob): { uri: string; release(): void } {
+  const uri = URL.createObjectURL(blob);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
