@@ -1,0 +1,4 @@
+export { commandKeyLabel } from './commandKey';
+export { DragSource } from './DragSource';
+export { DropZone } from './DropZone';
+export { useHardwareInput } from './useHardwareInput';
