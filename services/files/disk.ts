@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Failure } from '@/domain/failure';
 
 /** A file system refuses writes while it still reports this much as free. */
@@ -10,11 +10,14 @@ export async function namingFullDisk<T>(write: () => Promise<T>, bytes = 0): Pro
     return await write();
   } catch (error) {
     const full = Paths.availableDiskSpace < bytes + RESERVE_BYTES;
-    throw full ? new Failure('storageFull', error) : error;
+    throw full && !(error instanceof Failure) ? new Failure('storageFull', error) : error;
   }
 }
 
-export function deleteIfPresent(entry: { exists: boolean; delete(): void }): void {
+/** Deletes a file, or a folder with its contents, if it is there. */
+export function deleteEntry(uri: string): void {
+  const folder = new Directory(uri);
+  const entry = folder.exists || uri.endsWith('/') ? folder : new File(uri);
   if (entry.exists) entry.delete();
 }
 
@@ -31,6 +34,6 @@ export async function writeWhole(target: File, bytes: Uint8Array): Promise<void>
       await partial.move(target, { overwrite: true });
     }, bytes.length);
   } finally {
-    deleteIfPresent(new File(partialUri));
+    deleteEntry(partialUri);
   }
 }

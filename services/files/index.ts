@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Failure } from '@/domain/failure';
 import type { FileStore } from '@/domain/ports';
-import { deleteIfPresent, writeWhole } from './disk';
+import { deleteEntry, writeWhole } from './disk';
 
 function existing(path: string): File {
   const file = new File(Paths.document, path);
@@ -14,10 +14,7 @@ export const files: FileStore = {
 
   write: async (path, bytes) => writeWhole(new File(Paths.document, path), bytes),
 
-  async remove(path) {
-    const folder = new Directory(Paths.document, path);
-    deleteIfPresent(folder.exists ? folder : new File(Paths.document, path));
-  },
+  remove: async (path) => deleteEntry(Paths.join(Paths.document, path)),
 
   async list(path) {
     const folder = new Directory(Paths.document, path);

@@ -1,0 +1,1 @@
+export { openExpoDriver as connect } from './expoDriver';

@@ -1,0 +1,2 @@
+/** The browser makes no temporary files. */
+export function removeLeftovers(): void {}

@@ -1,0 +1,136 @@
+// The functions marked as worklets can run on another runtime, so Skia reaches them as an argument.
+import { Failure } from '@/domain/failure';
+import { limitSize, type Size } from '@/domain/geometry';
+import { AlphaType, FilterMode, ImageFormat, MipmapMode, Skia, type SkImage } from '@/render/skia';
+import { hasTransparency } from './transparency';
+import { JPEG_QUALITY, type Conversion, type EncodedImage } from './types';
+
+type SkiaApi = typeof Skia;
+
+const STRIP_ROWS = 128;
+
+function decode(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
+  'worklet';
+  const data = skia.Data.fromBytes(bytes);
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image;
+}
+
+/**
+ * Native surfaces have no colour space, so drawing a Display P3 photo on one dulls it. Skia does
+ * apply the photo's profile when asked for pixels in a format that has a colour space. JavaScript
+ * cannot write such a format down, but can borrow one: a decoded PNG without a profile is sRGB.
+ */
+function srgbFormat(skia: SkiaApi, width: number, height: number) {
+  'worklet';
+  const surface = skia.Surface.Make(width, height);
+  if (!surface) return null;
+  surface.getCanvas().clear(skia.Color('transparent'));
+  const blank = surface.makeImageSnapshot();
+  const tagged = decode(skia, blank.encodeToBytes(ImageFormat.PNG));
+  const format = tagged?.getImageInfo();
+  for (const held of [tagged, blank, surface]) held?.dispose();
+  return format;
+}
+
+/** Works in strips, so that no third copy of a large photo is needed. */
+function toSrgb(skia: SkiaApi, encoded: SkImage) {
+  'worklet';
+  const { width, height, alphaType } = encoded.getImageInfo();
+  const format = srgbFormat(skia, width, STRIP_ROWS);
+  const surface = skia.Surface.Make(width, height);
+  const decoded = encoded.makeNonTextureImage();
+  try {
+    if (!format || !surface || !decoded) return null;
+    surface.getCanvas().clear(skia.Color('transparent'));
+    let transparent = false;
+    for (let top = 0; top < height; top += STRIP_ROWS) {
+      const pixels = decoded.readPixels(0, top, format) as Uint8Array;
+      const rows = Math.min(STRIP_ROWS, height - top);
+      if (alphaType !== AlphaType.Opaque && !transparent) {
+        transparent = hasTransparency(pixels.subarray(0, rows * width * 4));
+      }
+      const data = skia.Data.fromBytes(pixels);
+      const plain = {
+        width,
+        height: rows,
+        colorType: format.colorType,
+        alphaType: format.alphaType,
+      };
+      const strip = skia.Image.MakeImage(plain, data, width * 4);
+      data.dispose();
+      if (!strip) return null;
+      surface.getCanvas().drawImage(strip, 0, top);
+      strip.dispose();
+    }
+    return { image: surface.makeImageSnapshot(), transparent };
+  } finally {
+    decoded?.dispose();
+    surface?.dispose();
+  }
+}
+
+function encode(skia: SkiaApi, image: SkImage, size: Size, png: boolean): Uint8Array | null {
+  'worklet';
+  const format = png ? ImageFormat.PNG : ImageFormat.JPEG;
+  const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
+  if (size.width === whole.width && size.height === whole.height) {
+    return image.encodeToBytes(format, JPEG_QUALITY);
+  }
+  const surface = skia.Surface.Make(size.width, size.height);
+  if (!surface) return null;
+  const canvas = surface.getCanvas();
+  canvas.clear(skia.Color('transparent'));
+  const target = { x: 0, y: 0, ...size };
+  canvas.drawImageRectOptions(image, whole, target, FilterMode.Linear, MipmapMode.Linear);
+  const reduced = surface.makeImageSnapshot();
+  const bytes = reduced.encodeToBytes(format, JPEG_QUALITY);
+  reduced.dispose();
+  surface.dispose();
+  return bytes;
+}
+
+/** Null when memory runs out. */
+function makeCopies(skia: SkiaApi, encoded: SkImage, sizes: Size[], lossless: boolean) {
+  'worklet';
+  const srgb = toSrgb(skia, encoded);
+  if (!srgb) return null;
+  const png = lossless || srgb.transparent;
+  try {
+    const copies: EncodedImage[] = [];
+    for (const size of sizes) {
+      const bytes = encode(skia, srgb.image, size, png);
+      if (!bytes) return null;
+      copies.push({ ...size, extension: png ? 'png' : 'jpg', bytes });
+    }
+    return copies;
+  } finally {
+    srgb.image.dispose();
+  }
+}
+
+export type RunWorklet = <Args extends unknown[], Result>(
+  worklet: (...args: Args) => Result,
+  ...args: Args
+) => Promise<Result>;
+
+/** `Codec.convert` for a file that Skia can decode. */
+export async function skiaCopies(
+  bytes: Uint8Array,
+  { longSides, lossless }: Omit<Conversion, 'type'>,
+  run: RunWorklet,
+): Promise<EncodedImage[] | null> {
+  // This reads only the header; the pixels are decoded where they are first needed.
+  const image = decode(Skia, bytes);
+  if (!image) return null;
+  try {
+    const size = { width: image.width(), height: image.height() };
+    const sizes = longSides.map((longSide) => limitSize(size, longSide));
+    const copies = await run(makeCopies, Skia, image, sizes, lossless);
+    if (!copies) throw new Failure('outOfMemory');
+    return copies;
+  } finally {
+    image.dispose();
+  }
+}
