@@ -4,7 +4,9 @@ import type { IncomingFile } from '@/domain/ports';
 import { temporaryFile } from './temporaryFile';
 import type { DropZoneProps } from './types';
 
-async function receive(uri: string, name: string): Promise<IncomingFile> {
+async function receive({ uri, fileName: name = '' }: DropAsset): Promise<IncomingFile> {
+  if (!uri)
+    return temporaryFile(name, () => Promise.reject(new Error('iOS could not load the item')));
   // iOS hands over a copy. Android lends the other app's original, which import must not delete.
   if (!uri.startsWith('content:')) return { name, content: uri };
   return temporaryFile(name, (copy) => new File(uri).copy(copy));
@@ -15,8 +17,7 @@ export function DropZone({ style, children, enabled, onHover, onDrop }: DropZone
 
   async function drop(assets: DropAsset[]) {
     leave();
-    // Dragged text has no address.
-    const files = assets.flatMap(({ uri, fileName }) => (uri ? receive(uri, fileName ?? '') : []));
+    const files = assets.filter(({ text }) => text === undefined).map(receive);
     if (files.length > 0) onDrop(await Promise.all(files));
   }
 
