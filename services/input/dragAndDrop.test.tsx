@@ -42,7 +42,7 @@ test('an Android drop hands over a copy, never the original', async () => {
   await send('onDrop', { assets: [{ type: 'image/jpeg', fileName: '../shoe.jpg', uri }] });
   const [{ name, content }] = onDrop.mock.lastCall[0];
   expect(name).toBe('../shoe.jpg');
-  expect(content).toMatch(/^file:\/\/\/cache\/incoming\/[\da-f-]+$/);
+  expect(content).toMatch(/^file:\/\/\/cache\/Temporary\/[\da-f-]+$/);
   expect([disk.get(content), disk.get(uri)]).toEqual(['pixels', 'pixels']);
 });
 

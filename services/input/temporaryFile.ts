@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import type { File } from 'expo-file-system';
 import type { IncomingFile } from '@/domain/ports';
+import { newTemporaryFile } from '@/services/files/temporary';
 
 /** A file that could not be filled is handed on all the same: import refuses it by name. */
 export async function temporaryFile(
   name: string,
   fill: (file: File) => Promise<void>,
 ): Promise<IncomingFile> {
-  const file = new File(Paths.cache, 'incoming', randomUUID());
+  const file = newTemporaryFile();
   try {
     file.parentDirectory.create({ idempotent: true });
     await fill(file);
