@@ -1,0 +1,45 @@
+'worklet';
+
+import type { Box } from '@/domain/geometry';
+import type { SubjectRule } from '@/domain/mask/model';
+import { crediblePieces, groupObjects, VISIBLE } from '@/domain/mask/objects';
+import { findPieces, isolate, type Piece } from '@/domain/mask/pieces';
+import { solidify } from '@/domain/mask/solidify';
+import { hasSubject } from '@/domain/mask/subject';
+import { clipToCoverage, isCutOut } from '@/domain/mask/transparency';
+import type { Mask } from '@/domain/ports';
+import { encodeMask, type SkiaApi } from './skiaPixels';
+
+export interface Cutout {
+  bbox: Box;
+  png: Uint8Array;
+}
+
+export interface Predictions {
+  rough: Mask;
+  fine: Mask | null;
+  /** The rule of the last model that ran. */
+  subject: SubjectRule;
+  /** At the size of that model's mask. */
+  coverage: Mask | null;
+}
+
+function encodeObjects(skia: SkiaApi, mask: Mask, pieces: Piece[]): Cutout[] {
+  return groupObjects(pieces, mask).map(({ bbox, runs }) => ({
+    bbox,
+    png: encodeMask(skia, isolate(mask, runs)),
+  }));
+}
+
+/** The objects of a photo that is a cut-out already; null when it needs the models. */
+export function cutoutsOfCoverage(skia: SkiaApi, coverage: Mask): Cutout[] | null {
+  return isCutOut(coverage) ? encodeObjects(skia, coverage, findPieces(coverage, VISIBLE)) : null;
+}
+
+export function cutoutsOfPredictions(skia: SkiaApi, predictions: Predictions): Cutout[] {
+  const { rough, fine, subject, coverage } = predictions;
+  if (!hasSubject(fine ?? rough, subject)) return [];
+  const solid = fine ? solidify(fine, rough) : rough;
+  const mask = coverage ? clipToCoverage(solid, coverage) : solid;
+  return encodeObjects(skia, mask, crediblePieces(mask, rough));
+}

@@ -1,0 +1,57 @@
+import type { Model, ModelList } from '@/config/models';
+import { Failure } from '@/domain/failure';
+import type { Pixels, SubjectRule } from '@/domain/mask/model';
+import { hasSubject } from '@/domain/mask/subject';
+import { toMask, toTensor } from '@/domain/mask/tensor';
+import { findWords } from '@/domain/plates/words';
+import type { Mask } from '@/domain/ports';
+import { Skia } from '@/render/skia';
+import { cutoutsOfCoverage, cutoutsOfPredictions, type Predictions } from './cutouts';
+import { framePhoto, type Frame } from './skiaPixels';
+
+/** Runs one model at a time. */
+export interface ModelRunner {
+  /** Loads as many of these as the platform can afford to hold, in order. */
+  preload(models: Model[]): Promise<void>;
+  run(model: Model, tensor: Float32Array<ArrayBuffer>): Promise<Float32Array>;
+}
+
+/** Calls a worklet where it cannot hold up the interface. */
+export type Offload = <Args extends unknown[], Result>(
+  worklet: (...args: Args) => Result,
+  ...args: Args
+) => Promise<Result>;
+
+export const inThisThread: Offload = async (worklet, ...args) => worklet(...args);
+
+/** The pipeline's slow steps. They take and give plain data, so a worker can stand behind them. */
+export function createEngine(models: ModelList, runner: ModelRunner, offload: Offload) {
+  return {
+    preload: () => runner.preload(models.fine ? [models.rough, models.fine] : [models.rough]),
+
+    async framePhoto(file: Uint8Array, frames: Frame[]) {
+      const framed = await offload(framePhoto, Skia, file, frames);
+      if (!framed) throw new Failure('damagedImage');
+      return framed;
+    },
+
+    async predict(role: keyof ModelList, pixels: Pixels): Promise<Mask> {
+      const model = models[role];
+      if (!model) throw new Error(`The model list has no ${role} model`);
+      const { side } = model.input;
+      const output = await runner.run(model, await offload(toTensor, pixels, model.input));
+      if (output.length !== side * side) throw new Error(`${model.file} is not ${side} px square`);
+      return offload(toMask, output, side);
+    },
+
+    hasSubject: (mask: Mask, rule: SubjectRule) => offload(hasSubject, mask, rule),
+    cutoutsOfCoverage: (coverage: Mask) => offload(cutoutsOfCoverage, Skia, coverage),
+    cutoutsOfPredictions: (found: Predictions) => offload(cutoutsOfPredictions, Skia, found),
+    findWords: (text: Mask) => offload(findWords, text),
+  };
+}
+
+export type Engine = ReturnType<typeof createEngine>;
+
+/** Lends an engine to one job. */
+export type EngineHost = <T>(job: (engine: Engine) => Promise<T>) => Promise<T>;
