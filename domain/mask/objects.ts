@@ -8,7 +8,7 @@ import { boxOfRuns, findPieces, type Piece, type Run } from './pieces';
 export const VISIBLE = 0.15;
 const MAX_OBJECTS = 12;
 // Masses are shares of the heaviest piece's.
-const SPECK_MASS = 0.02;
+export const SPECK_MASS = 0.02;
 const MINOR_MASS = 0.3;
 const CONFIDENT_PEAK = 0.9;
 const ROUGH_SUPPORT = 0.1;

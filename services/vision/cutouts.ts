@@ -4,6 +4,7 @@ import type { Box } from '@/domain/geometry';
 import type { SubjectRule } from '@/domain/mask/model';
 import { crediblePieces, groupObjects, VISIBLE } from '@/domain/mask/objects';
 import { findPieces, isolate, type Piece } from '@/domain/mask/pieces';
+import { partRows } from '@/domain/mask/rows';
 import { solidify } from '@/domain/mask/solidify';
 import { hasSubject } from '@/domain/mask/subject';
 import { clipToCoverage, isCutOut } from '@/domain/mask/transparency';
@@ -41,5 +42,5 @@ export function cutoutsOfPredictions(skia: SkiaApi, predictions: Predictions): C
   if (!hasSubject(fine ?? rough, subject)) return [];
   const solid = fine ? solidify(fine, rough) : rough;
   const mask = coverage ? clipToCoverage(solid, coverage) : solid;
-  return encodeObjects(skia, mask, crediblePieces(mask, rough));
+  return encodeObjects(skia, mask, partRows(crediblePieces(mask, rough), mask));
 }

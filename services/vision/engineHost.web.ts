@@ -13,6 +13,7 @@ function startWorker(onStop: () => void): EngineHost {
   let rejectJob: (error: Error) => void;
 
   function stop(error: Error) {
+    if (!worker.onerror) return;
     worker.onerror = null;
     worker.terminate();
     onStop();
