@@ -18,7 +18,8 @@ export interface Database {
   write(work: (sql: Driver) => Promise<unknown>): Promise<void>;
 }
 
-const SQLITE_FULL = /Error code 13\b/;
+/** In a browser the file system's own error comes through in place of SQLite's code. */
+const DISK_FULL = /Error code 13\b|No space available|quota/i;
 
 export function queuedDatabase(driver: Driver): Database {
   const queue = pLimit(1);
@@ -33,7 +34,7 @@ export function queuedDatabase(driver: Driver): Database {
         } catch (error) {
           // After some errors SQLite has rolled back by itself, and refuses to do so again.
           await driver.exec('ROLLBACK').catch(() => {});
-          throw SQLITE_FULL.test(String(error)) ? new Failure('storageFull', error) : error;
+          throw DISK_FULL.test(String(error)) ? new Failure('storageFull', error) : error;
         }
       }),
   };

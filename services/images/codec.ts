@@ -9,7 +9,7 @@ import {
 import { namingFullDisk, writeWhole } from '@/services/files/disk';
 import { newTemporaryFile, removeTemporary } from '@/services/files/temporary';
 import { skiaCopies, type RunWorklet } from './skiaCopies';
-import type { Codec, ImageType } from './types';
+import { isHeif, type Codec, type ImageType } from './types';
 
 const PROBE_SIDE = 256;
 
@@ -40,7 +40,7 @@ async function takeBytes(image: ImageRef, format: SaveFormat): Promise<Uint8Arra
 /** A full-size PNG takes seconds, so the formats that cameras write are first tried small. */
 async function mayBeTransparent(image: ImageRef, type: ImageType): Promise<boolean> {
   if (type === 'jpg') return false;
-  if (type !== 'heic' && type !== 'heif') return true;
+  if (!isHeif(type)) return true;
   const probe = await render(image, PROBE_SIDE);
   const bytes = await takeBytes(probe, SaveFormat.PNG).finally(() => probe.release());
   const copies = await skiaCopies(bytes, { longSides: [PROBE_SIDE], lossless: false }, offThread);

@@ -5,7 +5,9 @@ import { limitSize } from '@/domain/geometry';
 import { blobContent } from './blobContent';
 import type { Encode } from './encoder.worker';
 import { isDisplayP3 } from './heifColour';
-import type { Codec, ImageType } from './types';
+import { jpegLayout } from './jpegLayout';
+import { onThisThread, skiaCopies } from './skiaCopies';
+import { isHeif, type Codec, type ImageType } from './types';
 
 const HEIF_HEADER_BYTES = 2 ** 16;
 
@@ -17,7 +19,7 @@ const encoders: Remote<Encode>[] = [startEncoder(), startEncoder()];
 
 async function decode(blob: Blob, type: ImageType) {
   const bitmap = await createImageBitmap(blob).catch(() => null);
-  if (bitmap || (type !== 'heic' && type !== 'heif')) return { bitmap, untaggedP3: false };
+  if (bitmap || !isHeif(type)) return { bitmap, untaggedP3: false };
   // Only Safari decodes HEIC. This decoder is 3 MB and under the LGPL, so it is a file of its own.
   const { heicTo } = await import('heic-to/csp');
   const head = await blobContent.open(blob).read(0, HEIF_HEADER_BYTES);
@@ -31,22 +33,30 @@ export const codec: Codec = {
   ...blobContent,
 
   async convert(content, { type, longSides, lossless }) {
+    const reader = blobContent.open(content);
+    // Browsers ignore a CMYK profile, which puts colours up to 45 levels off. Skia applies it.
+    if (type === 'jpg' && (await jpegLayout(reader)).cmyk) {
+      return skiaCopies(await reader.read(0, reader.size), { longSides, lossless }, onThisThread);
+    }
     const { bitmap, untaggedP3 } = await decode(content as Blob, type);
     if (!bitmap) return null;
     try {
-      return await Promise.all(
-        longSides.map(async (longSide, index) => {
-          const size = limitSize(bitmap, longSide);
-          // A second handle on the same pixels, which the worker can own.
-          const handle = await createImageBitmap(bitmap);
-          const job = { size, lossless, opaque: type === 'jpg', untaggedP3 };
-          return encoders[index % encoders.length](transfer(handle, [handle]), job);
-        }),
-      );
+      const copies = [];
+      for (const [index, longSide] of longSides.entries()) {
+        const job = {
+          size: limitSize(bitmap, longSide),
+          lossless,
+          opaque: type === 'jpg',
+          untaggedP3,
+        };
+        // Handing over the only bitmap is free, so the last worker gets that one.
+        const own = index === longSides.length - 1 ? bitmap : await createImageBitmap(bitmap);
+        copies.push(encoders[index % encoders.length](transfer(own, [own]), job));
+      }
+      return await Promise.all(copies);
     } catch (error) {
-      throw new Failure('outOfMemory', error);
-    } finally {
       bitmap.close();
+      throw new Failure('outOfMemory', error);
     }
   },
 };

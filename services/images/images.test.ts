@@ -1,4 +1,4 @@
-import exifr from 'exifr';
+import { parse as parseExif } from 'exifr';
 import sharp from 'sharp';
 import { createTestStorage, incomingFile } from '@/services/testing';
 import { flat, noise, pixelAt } from '@/services/testing/pictures';
@@ -47,10 +47,10 @@ test('no stored file holds the place or the camera', async () => {
     })
     .jpeg()
     .toBuffer();
-  expect(await exifr.parse(bytes)).toMatchObject({ Make: 'Camera', GPSLatitudeRef: 'N' });
+  expect(await parseExif(bytes)).toMatchObject({ Make: 'Camera', GPSLatitudeRef: 'N' });
   const { disk } = await importBytes(bytes);
   expect(disk.size).toBe(2);
-  for (const file of disk.values()) expect(await exifr.parse(Buffer.from(file))).toBeUndefined();
+  for (const file of disk.values()) expect(await parseExif(Buffer.from(file))).toBeUndefined();
 });
 
 test('one transparent pixel makes a PNG; an unused alpha channel does not', async () => {

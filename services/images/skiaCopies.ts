@@ -1,7 +1,15 @@
 // The functions marked as worklets can run on another runtime, so Skia reaches them as an argument.
 import { Failure } from '@/domain/failure';
 import { limitSize, type Size } from '@/domain/geometry';
-import { AlphaType, FilterMode, ImageFormat, MipmapMode, Skia, type SkImage } from '@/render/skia';
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  type SkImage,
+} from '@/render/skia';
 import { hasTransparency } from './transparency';
 import { JPEG_QUALITY, type Conversion, type EncodedImage } from './types';
 
@@ -37,10 +45,12 @@ function srgbFormat(skia: SkiaApi, width: number, height: number) {
 /** Works in strips, so that no third copy of a large photo is needed. */
 function toSrgb(skia: SkiaApi, encoded: SkImage) {
   'worklet';
-  const { width, height, alphaType } = encoded.getImageInfo();
+  const { width, height, alphaType, colorType } = encoded.getImageInfo();
   const format = srgbFormat(skia, width, STRIP_ROWS);
   const surface = skia.Surface.Make(width, height);
-  const decoded = encoded.makeNonTextureImage();
+  // Skia would decode a large photo again for each strip. Grey ones are small enough for its cache,
+  // and its browser build cannot copy them.
+  const decoded = colorType === ColorType.Gray_8 ? encoded : encoded.makeNonTextureImage();
   try {
     if (!format || !surface || !decoded) return null;
     surface.getCanvas().clear(skia.Color('transparent'));
@@ -66,7 +76,7 @@ function toSrgb(skia: SkiaApi, encoded: SkImage) {
     }
     return { image: surface.makeImageSnapshot(), transparent };
   } finally {
-    decoded?.dispose();
+    if (decoded !== encoded) decoded?.dispose();
     surface?.dispose();
   }
 }
@@ -114,6 +124,8 @@ export type RunWorklet = <Args extends unknown[], Result>(
   worklet: (...args: Args) => Result,
   ...args: Args
 ) => Promise<Result>;
+
+export const onThisThread: RunWorklet = async (worklet, ...args) => worklet(...args);
 
 /** `Codec.convert` for a file that Skia can decode. */
 export async function skiaCopies(

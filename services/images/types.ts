@@ -14,6 +14,8 @@ export const IMAGE_TYPES = [
 ] as const;
 export type ImageType = (typeof IMAGE_TYPES)[number];
 
+export const isHeif = (type: ImageType) => type === 'heic' || type === 'heif';
+
 export const JPEG_QUALITY = 95;
 
 export type Content = IncomingFile['content'];
