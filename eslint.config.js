@@ -12,8 +12,8 @@ const LAYERS = {
   render: ['domain'],
   services: ['domain', 'render', 'config', 'assets'],
   stores: ['domain', 'config'],
-  hooks: ['domain', 'constants', 'i18n'],
-  components: ['domain', 'constants', 'i18n', 'hooks'],
+  hooks: ['domain', 'config', 'constants', 'i18n'],
+  components: ['domain', 'config', 'constants', 'i18n', 'hooks'],
   context: ['domain', 'config', 'constants', 'i18n', 'hooks', 'components', 'stores', 'services'],
   features: [
     ...['domain', 'render', 'config', 'constants', 'i18n', 'assets'],

@@ -10,7 +10,7 @@ const shared = {
   moduleNameMapper: { ...skiaInNode, ...alias },
   setupFilesAfterEnv: ['<rootDir>/tests/support/loadSkia.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@gorhom|p-limit|yocto-queue))',
+    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|p-limit|yocto-queue|fast-check|pure-rand))',
   ],
 };
 

@@ -122,8 +122,21 @@ export interface RenderJob {
   draft: boolean;
 }
 
+export interface Rendering {
+  bytes: Uint8Array;
+  /** Output pixels to a pixel of the source. */
+  enlargement: number;
+}
+
 export interface Renderer {
-  render(job: RenderJob, onProgress?: (share: number) => void): Promise<Uint8Array>;
+  /** Gets ready to draw this photo, so that the wait for its mask is not wasted. */
+  warmUp(source: Source): void;
+  render(job: RenderJob, onProgress?: (share: number) => void): Promise<Rendering>;
+}
+
+export interface FontSource {
+  /** The addresses of the bundled faces that a label needs, in the order to try them. */
+  facesFor(text: string): Promise<string[]>;
 }
 
 /** The pickers resolve to nothing when the seller cancels. */
@@ -163,6 +176,7 @@ export interface Services extends Storage {
   segmenter: Segmenter;
   plateDetector: PlateDetector;
   renderer: Renderer;
+  fonts: FontSource;
   photos: PhotoSources;
   destinations: Destinations;
   newId(): string;

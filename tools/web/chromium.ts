@@ -7,7 +7,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function chromiumOptions(): LaunchOptions {
   const executablePath = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    .flatMap((folder: string) => NAMES.map((name) => join(folder, name)))
     .find(existsSync);
   if (!executablePath) throw new Error(`No browser on PATH. Install one of: ${NAMES.join(', ')}.`);
   // Machines without a GPU draw WebGL in software.

@@ -1,0 +1,46 @@
+import type { Point } from './geometry';
+import type { Mask } from './ports';
+
+/** Coverage under a quarter is haze around the subject, and must not move the frame. */
+const SOLID = 64;
+
+/** Adds a row's two corners, keeping only the outer one where two rows meet. */
+function extendSide(side: Point[], x: number, y: number, outer: typeof Math.min): void {
+  const above = side.at(-1);
+  if (above?.y === y) above.x = outer(above.x, x);
+  else side.push({ x, y });
+  side.push({ x, y: y + 1 });
+}
+
+/** Drops the points of one side that do not bulge outwards. */
+function convexChain(points: Point[]): Point[] {
+  const chain: Point[] = [];
+  for (const point of points) {
+    while (chain.length >= 2) {
+      const a = chain[chain.length - 2];
+      const b = chain[chain.length - 1];
+      if ((b.x - a.x) * (point.y - a.y) - (b.y - a.y) * (point.x - a.x) > 0) break;
+      chain.pop();
+    }
+    chain.push(point);
+  }
+  return chain;
+}
+
+/** The convex hull of what a mask covers, 0–1; empty when it covers nothing. */
+export function outlineOf({ width, height, data }: Mask): Point[] {
+  const left: Point[] = [];
+  const right: Point[] = [];
+  for (let y = 0; y < height; y++) {
+    const row = y * width;
+    let first = 0;
+    while (first < width && data[row + first] < SOLID) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (data[row + last] < SOLID) last--;
+    extendSide(left, first, y, Math.min);
+    extendSide(right, last + 1, y, Math.max);
+  }
+  const hull = [...convexChain(right), ...convexChain(left.reverse())];
+  return hull.map(({ x, y }) => ({ x: x / width, y: y / height }));
+}
