@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+import { failureCode } from '@/domain/failure';
+import { projectFolder } from '@/domain/paths';
+import type { Mask, Services } from '@/domain/ports';
+import { segmentationState, type Project, type Removal } from '@/domain/project';
+import { needsSmallModel } from '@/domain/subject';
+import type { Ledger } from './ledger';
+
+interface RemovalState {
+  /** The small model's first guess. It is only ever shown, never stored or exported. */
+  rough: { projectId: string; mask: Mask } | null;
+}
+
+export type RemovalQueue = ReturnType<typeof createRemovalQueue>;
+
+/** Cuts out one pending project at a time. It follows the ledger, so undo and delete need no call. */
+export function createRemovalQueue(
+  { segmenter, files, projects: rows, newId }: Services,
+  ledger: Ledger,
+  openProjectId: () => string | null,
+) {
+  const store = createStore<RemovalState>(() => ({ rough: null }));
+  let current: { id: string; controller: AbortController } | null = null;
+
+  function setRemoval(id: string, fields: Partial<Removal>): void {
+    ledger.update(id, (project) => ({
+      ...project,
+      thumbnailPath: fields.run === 'done' ? null : project.thumbnailPath,
+      removal: { ...project.removal, ...fields },
+    }));
+  }
+
+  async function segment(project: Project, signal: AbortSignal): Promise<Partial<Removal>> {
+    const { objects } = await segmenter.segment(project.source.previewPath, {
+      maskFolder: projectFolder(project.id),
+      lowMemory: needsSmallModel(project),
+      signal,
+      onRoughMask: (mask) => store.setState({ rough: { projectId: project.id, mask } }),
+    });
+    if (signal.aborted) await Promise.all(objects.map(({ maskPath }) => files.remove(maskPath)));
+    if (objects.length === 0) return { run: 'failed', failure: 'noSubject' };
+    return { run: 'done', objects: objects.map((object) => ({ ...object, id: newId() })) };
+  }
+
+  async function run(project: Project): Promise<void> {
+    const { id } = project;
+    const controller = new AbortController();
+    current = { id, controller };
+    setRemoval(id, { run: 'running', failure: null });
+    // Stored at once, so that the next launch can tell if this run took the app down.
+    void ledger.flush();
+
+    const outcome = await segment(project, controller.signal).catch((error): Partial<Removal> => {
+      const full = failureCode(error) === 'storageFull';
+      return { run: 'failed', failure: full ? 'storageFull' : 'crashed' };
+    });
+    const cancelled = controller.signal.aborted;
+    setRemoval(id, cancelled ? { run: 'pending' } : { ...outcome, interruptions: 0 });
+    store.setState({ rough: null });
+    // A mask written while its project was being deleted brings the folder back.
+    if (!ledger.peek(id)) await files.remove(projectFolder(id)).catch(console.error);
+    current = null;
+    void ledger.flush();
+    advance();
+  }
+
+  function advance(): void {
+    if (current) {
+      if (!ledger.peek(current.id)?.composition.removeBackground) current.controller.abort();
+      return;
+    }
+    const waiting = Object.values(ledger.store.getState().projects).filter(
+      (project) => project && segmentationState(project) === 'pending',
+    );
+    const next = waiting.find((project) => project?.id === openProjectId()) ?? waiting.at(0);
+    if (next) void run(next);
+  }
+
+  ledger.store.subscribe(advance);
+
+  return {
+    store,
+
+    retry(id: string): void {
+      if (ledger.peek(id)?.removal.run === 'failed') setRemoval(id, { run: 'pending' });
+    },
+
+    /** Pending projects go on. A run that the app did not survive is never repeated unasked. */
+    async resume(): Promise<void> {
+      for (const id of await rows.unfinishedIds()) {
+        const project = await ledger.load(id).catch(() => null);
+        if (project?.removal.run !== 'running' || current?.id === id) continue;
+        const interruptions = project.removal.interruptions + 1;
+        setRemoval(id, { run: 'failed', failure: 'interrupted', interruptions });
+      }
+      await ledger.flush();
+    },
+  };
+}
