@@ -1,5 +1,5 @@
 import type { Point } from './geometry';
-import type { Mask } from './ports';
+import type { Pixels } from './mask/model';
 
 /** Coverage under a quarter is haze around the subject, and must not move the frame. */
 const SOLID = 64;
@@ -27,17 +27,17 @@ function convexChain(points: Point[]): Point[] {
   return chain;
 }
 
-/** The convex hull of what a mask covers, 0–1; empty when it covers nothing. */
-export function outlineOf({ width, height, data }: Mask): Point[] {
+/** The convex hull of what an image's alpha covers, 0–1; empty when it covers nothing. */
+export function outlineOf({ width, height, data }: Pixels): Point[] {
   const left: Point[] = [];
   const right: Point[] = [];
   for (let y = 0; y < height; y++) {
-    const row = y * width;
+    const alphas = 4 * y * width + 3;
     let first = 0;
-    while (first < width && data[row + first] < SOLID) first++;
+    while (first < width && data[alphas + 4 * first] < SOLID) first++;
     if (first === width) continue;
     let last = width - 1;
-    while (data[row + last] < SOLID) last--;
+    while (data[alphas + 4 * last] < SOLID) last--;
     extendSide(left, first, y, Math.min);
     extendSide(right, last + 1, y, Math.max);
   }

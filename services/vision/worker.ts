@@ -2,11 +2,9 @@ import * as liteRt from '@litertjs/core';
 import { expose } from 'comlink';
 import { MODELS } from '@/config/models';
 import { loadSkia } from '@/render/skia';
+import { absolute } from '@/services/workers/absolute';
 import { createEngine, inThisThread } from './engine';
 import { createLiteRtRunner } from './liteRtRunner';
-
-// Expo starts workers from a blob, against which no relative address resolves.
-const absolute = (path: string) => new URL(path, self.location.origin).href;
 
 async function startLiteRt(): Promise<void> {
   // LiteRT's threaded build also needs relaxed SIMD, which Safari lacks.
