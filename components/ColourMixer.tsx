@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+import { radii, space } from '@/constants';
+import type { Colour } from '@/domain/project';
+import { readColour } from '@/domain/typedInput';
+import { Direction } from './Direction';
+import { ValueField } from './ValueField';
+
+interface Props {
+  value: Colour;
+  onChange(colour: Colour): void;
+  onPreview?(colour: Colour | null): void;
+}
+
+const opaque = (hex: string): Colour => hex.slice(0, 7).toUpperCase();
+
+export function ColourMixer({ value, onChange, onPreview }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.stack}>
+      {/* Screen readers and keyboards use the hex field. */}
+      <Direction value="ltr" aria-hidden>
+        <ColorPicker
+          value={value}
+          thumbSize={28}
+          sliderThickness={28}
+          boundedThumb
+          onChangeJS={({ hex }) => onPreview?.(opaque(hex))}
+          onCompleteJS={({ hex }) => {
+            onPreview?.(null);
+            onChange(opaque(hex));
+          }}
+          style={styles.stack}
+        >
+          <Panel1 style={styles.shades} />
+          <HueSlider style={styles.hues} />
+        </ColorPicker>
+      </Direction>
+      <ValueField
+        label={t('common.hexColour')}
+        value={value}
+        format={String}
+        read={readColour}
+        onChange={onChange}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  shades: { height: 132, borderRadius: radii.control },
+  hues: { borderRadius: radii.sheet },
+});

@@ -1,0 +1,137 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { palette, radii, space, TOUCH_TARGET } from '@/constants';
+import { HoverDetector } from '@/hooks/HoverDetector';
+import { trackPointerProps } from '@/hooks/trackPointerProps';
+import { useCommands } from '@/hooks/useCommands';
+import { useFocusedKeys } from '@/hooks/useFocusedKeys';
+import { formatNumber } from '@/i18n';
+import { Direction } from './Direction';
+import { focusRing } from './focusRing';
+import { Label } from './Label';
+import { Tint } from './Tint';
+import { useSlide, type SlideOptions } from './useSlide';
+
+const STEPS_BY_KEY: Record<string, number | undefined> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
+const SHIFT_FACTOR = 10;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface Props extends SlideOptions {
+  label: string;
+  /** Follows the number: `%`, `°`, `px`. */
+  unit?: string;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function SliderRow({ label, unit = '', disabled = false, testID, ...options }: Props) {
+  const { min, max, step } = options.range;
+  const slide = useSlide(options);
+  const [hovered, setHovered] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const valueText = `${formatNumber(slide.shown)}${unit.replace(/^[a-z]/i, ' $&')}`;
+
+  useCommands({ cancel: { run: slide.cancel } }, { active: slide.sliding });
+
+  const keys = useFocusedKeys(({ key, phase, shift, command }) => {
+    const steps = STEPS_BY_KEY[key];
+    if (!steps || command || disabled) return;
+    if (phase === 'down') slide.moveBy(shift ? steps * SHIFT_FACTOR : steps);
+    else slide.end();
+    return 'used';
+  });
+
+  const pointer = disabled
+    ? {}
+    : trackPointerProps({ ...slide, move: (share) => slide.move(min + share * (max - min)) });
+  // The library takes a value of 0 for none, so it is given notches that count from 1.
+  const notchOf = (value: number) => Math.round((value - min) / step) + 1;
+
+  return (
+    <View style={disabled && styles.disabled}>
+      <View aria-hidden aria-disabled={disabled} style={styles.head}>
+        <Label variant="control" tone="quiet" style={styles.name}>
+          {label}
+        </Label>
+        <Label variant="control" weight="semibold">
+          {valueText}
+        </Label>
+      </View>
+      <Direction value="ltr">
+        <HoverDetector onChange={setHovered}>
+          <View
+            {...pointer}
+            accessible
+            accessibilityRole="adjustable"
+            aria-label={label}
+            aria-disabled={disabled}
+            // Phones take whole numbers only here, and speak the text.
+            {...(Platform.OS === 'web' && {
+              'aria-valuemin': min,
+              'aria-valuemax': max,
+              'aria-valuenow': slide.shown,
+            })}
+            aria-valuetext={valueText}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (disabled) return;
+              slide.moveBy(nativeEvent.actionName === 'increment' ? 1 : -1);
+              slide.end();
+            }}
+            tabIndex={disabled ? -1 : 0}
+            onFocus={() => {
+              keys.onFocus();
+              setFocused(true);
+            }}
+            onBlur={() => {
+              keys.onBlur();
+              setFocused(false);
+              slide.end();
+            }}
+            testID={testID}
+            style={[styles.track, pointer.style, focused && focusRing]}
+          >
+            <Tint hovered={hovered && !disabled} pressed={slide.sliding} radius={radii.pill} />
+            <View aria-hidden style={styles.drawn}>
+              <Slider
+                tapToSeek
+                disabled={disabled}
+                minimumValue={1}
+                maximumValue={notchOf(max)}
+                step={1}
+                value={notchOf(slide.shown)}
+                onSlidingStart={slide.start}
+                onValueChange={(notch) => slide.move(min + (notch - 1) * step)}
+                onSlidingComplete={(notch) => {
+                  slide.move(min + (notch - 1) * step);
+                  slide.end();
+                }}
+                minimumTrackTintColor={palette.sage}
+                maximumTrackTintColor={palette.track}
+                thumbTintColor={palette.sage}
+                style={styles.slider}
+              />
+            </View>
+          </View>
+        </HoverDetector>
+      </Direction>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flex: 1 },
+  track: { borderRadius: radii.pill },
+  drawn: { pointerEvents: Platform.OS === 'web' ? 'none' : 'auto' },
+  slider: { height: TOUCH_TARGET },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,118 @@
+import { useEffect, useId, useRef, useState, type ComponentRef, type RefObject } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { palette, radii, space, TOUCH_TARGET } from '@/constants';
+import { HoverDetector } from '@/hooks/HoverDetector';
+import { useFocusedKeys } from '@/hooks/useFocusedKeys';
+import { reportTyping } from '@/hooks/useIsTyping';
+import { useTextStyle } from '@/hooks/useTextStyle';
+import { Label } from './Label';
+
+export type TextFieldHandle = ComponentRef<typeof TextInput>;
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'ref'> {
+  label: string;
+  error?: string;
+  /** Replaces what Esc does, which is to leave the field. */
+  onEscape?(): void;
+  ref?: RefObject<TextFieldHandle | null>;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  error,
+  onEscape,
+  onFocus,
+  onBlur,
+  ref,
+  style,
+  ...rest
+}: TextFieldProps) {
+  const id = useId();
+  const ownRef = useRef<TextFieldHandle>(null);
+  const input = ref ?? ownRef;
+  const [focused, setFocused] = useState(false);
+  const [hovered, setHovered] = useState(false);
+  const { fontFamily, fontSize } = useTextStyle('body');
+
+  useEffect(() => {
+    reportTyping(id, focused);
+    return () => reportTyping(id, false);
+  }, [id, focused]);
+
+  const keys = useFocusedKeys(({ key, phase }) => {
+    if (key !== 'Escape' || phase !== 'down') return;
+    if (onEscape) onEscape();
+    else input.current?.blur();
+    return 'used';
+  });
+
+  return (
+    <View style={[styles.field, style]}>
+      <Label variant="control" tone="quiet">
+        {label}
+      </Label>
+      <HoverDetector onChange={setHovered}>
+        <TextInput
+          ref={input}
+          aria-label={label}
+          {...(error ? { 'aria-invalid': true, 'aria-describedby': id } : {})}
+          placeholderTextColor={palette.quiet}
+          disableFullscreenUI
+          {...rest}
+          onFocus={(event) => {
+            keys.onFocus();
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            keys.onBlur();
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { fontFamily, fontSize },
+            hovered && styles.hovered,
+            focused && styles.focused,
+            Boolean(error) && styles.invalid,
+          ]}
+        />
+      </HoverDetector>
+      {error ? (
+        <Label id={id} role="alert" aria-live="polite" variant="small" tone="danger">
+          {error}
+        </Label>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: palette.fieldEdge,
+    borderRadius: radii.control,
+    backgroundColor: palette.surface,
+    color: palette.text,
+  },
+  hovered: { borderColor: palette.text },
+  focused: {
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineOffset: -1,
+    outlineColor: palette.sageDeep,
+  },
+  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
+});

@@ -1,0 +1,20 @@
+import type { Box, Size } from '@/domain/geometry';
+
+const GAP = 6;
+
+const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
+
+/** Under the anchor if it fits there, else above it; always inside the area. */
+export function placeBeside(
+  anchor: Box,
+  { width, height }: Size,
+  area: Box,
+): { top: number; start: number } {
+  const below = anchor.y + anchor.h + GAP;
+  const above = anchor.y - GAP - height;
+  const lowest = area.y + area.h - height;
+  return {
+    top: clamp(below > lowest && above >= area.y ? above : below, area.y, lowest),
+    start: clamp(anchor.x + (anchor.w - width) / 2, area.x, area.x + area.w - width),
+  };
+}

@@ -1,0 +1,13 @@
+export { measureAnchor, type Anchor, type ViewHandle } from './anchor';
+export type { CommandHandlers } from './commandLayers';
+export { dispatchKey } from './dispatchKey';
+export { HoverDetector } from './HoverDetector';
+export { useAppFonts } from './useAppFonts';
+export { useCommand } from './useCommand';
+export { useCommands } from './useCommands';
+export { useFocusedKeys } from './useFocusedKeys';
+export { useIsRtl } from './useIsRtl';
+export { useIsTyping } from './useIsTyping';
+export { useShiftKey } from './useShiftKey';
+export { setCommandKeyLabel, useShortcutText } from './useShortcutText';
+export { useWideLayout } from './useWideLayout';

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether Shift is held. Outside React, read `useShiftKey.getState()`. */
+export const useShiftKey = create<boolean>(() => false);
