@@ -58,14 +58,15 @@ export function createImporter(
       segmenter.warmUp();
       count(files.length);
       const outcome: ImportOutcome = { projectIds: [], refused: [] };
-      await inTurn.map(files, async (file) => {
+      const importAndTally = async (file: IncomingFile): Promise<void> => {
         try {
           outcome.projectIds.push(await importOne(file));
         } catch (error) {
           outcome.refused.push({ name: file.name, code: failureCode(error) });
         }
         count(-1);
-      });
+      };
+      await Promise.all(files.map((file) => inTurn(importAndTally, file)));
       return outcome;
     },
   };
