@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { radii, space } from '@/constants';
 import type { Colour } from '@/domain/project';
 import { readColour } from '@/domain/typedInput';
+import { useFocusedKeys } from '@/hooks/useFocusedKeys';
 import { Direction } from './Direction';
 import { ValueField } from './ValueField';
 
@@ -17,10 +18,11 @@ const opaque = (hex: string): Colour => hex.slice(0, 7).toUpperCase();
 
 export function ColourMixer({ value, onChange, onPreview }: Props) {
   const { t } = useTranslation();
+  const keys = useFocusedKeys(({ key }) => (key.startsWith('Arrow') ? 'platform' : undefined));
   return (
     <View style={styles.stack}>
-      {/* Screen readers and keyboards use the hex field. */}
-      <Direction value="ltr" aria-hidden>
+      {/* The picker lays itself out for the direction that the app was launched in. */}
+      <Direction value={I18nManager.isRTL ? 'rtl' : 'ltr'} {...keys}>
         <ColorPicker
           value={value}
           thumbSize={28}
@@ -33,8 +35,12 @@ export function ColourMixer({ value, onChange, onPreview }: Props) {
           }}
           style={styles.stack}
         >
-          <Panel1 style={styles.shades} />
-          <HueSlider style={styles.hues} />
+          <Panel1
+            accessibilityLabel={t('common.colours.shade')}
+            accessibilityHint=""
+            style={styles.shades}
+          />
+          <HueSlider accessibilityLabel={t('common.colours.hue')} style={styles.hues} />
         </ColorPicker>
       </Direction>
       <ValueField

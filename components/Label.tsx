@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { palette, type TextVariant, type Weight } from '@/constants';
 import { useTextStyle } from '@/hooks/useTextStyle';
 
@@ -37,7 +37,7 @@ export function Label({
 }
 
 const styles = StyleSheet.create({
-  // Follows the layout, not the text's own script. Phones read `left` as the start.
-  start: { textAlign: (Platform.OS === 'web' ? 'start' : 'left') as TextStyle['textAlign'] },
+  // Follows the layout, not the text's own script.
+  start: { textAlign: 'start' },
   centred: { textAlign: 'center' },
 });

@@ -36,6 +36,8 @@ export function ShortcutList() {
           )}
         </Section>
       ))}
+      {/* Keeps a short last line in the columns above it. */}
+      <View style={styles.group} />
     </View>
   );
 }
@@ -52,7 +54,7 @@ export const showShortcuts = (): Promise<void> =>
 
 const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.lg },
-  group: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 460 },
+  group: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -43,11 +43,11 @@ export function SliderRow({ label, unit = '', disabled = false, testID, ...optio
 
   const keys = useFocusedKeys(({ key, phase, shift, command }) => {
     const steps = STEPS_BY_KEY[key];
-    if (!steps || command || disabled) return;
+    if (!steps || command) return;
     if (phase === 'down') slide.moveBy(shift ? steps * SHIFT_FACTOR : steps);
     else slide.end();
     return 'used';
-  });
+  }, disabled);
 
   const pointer = disabled
     ? {}

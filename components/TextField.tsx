@@ -12,6 +12,7 @@ import { HoverDetector } from '@/hooks/HoverDetector';
 import { useFocusedKeys } from '@/hooks/useFocusedKeys';
 import { reportTyping } from '@/hooks/useIsTyping';
 import { useTextStyle } from '@/hooks/useTextStyle';
+import { fieldRing } from './focusRing';
 import { Label } from './Label';
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
@@ -81,7 +82,7 @@ export function TextField({
             styles.input,
             { fontFamily, fontSize },
             hovered && styles.hovered,
-            focused && styles.focused,
+            focused && fieldRing(error ? palette.danger : palette.sageDeep),
             Boolean(error) && styles.invalid,
           ]}
         />
@@ -108,11 +109,6 @@ const styles = StyleSheet.create({
     color: palette.text,
   },
   hovered: { borderColor: palette.text },
-  focused: {
-    outlineWidth: 2,
-    outlineStyle: 'solid',
-    outlineOffset: -1,
-    outlineColor: palette.sageDeep,
-  },
-  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
+
+  invalid: { borderColor: palette.danger },
 });

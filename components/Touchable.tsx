@@ -90,12 +90,12 @@ export function Touchable({
   }
 
   const keys = useFocusedKeys(({ key, phase, repeat, command }) => {
-    if (disabled || command || (key !== 'Enter' && key !== ' ')) return;
+    if (command || (key !== 'Enter' && key !== ' ')) return;
     if (repeat) return 'used';
     if (key === 'Enter' || role === 'button') return 'platform';
     if (phase === 'down') press();
     return 'used';
-  });
+  }, disabled);
 
   function onContextMenu(event: { preventDefault(): void }) {
     event.preventDefault();

@@ -20,12 +20,16 @@ function remember(control: typeof focused) {
 }
 
 /** Gives a control the first look at keys while it has the focus. */
-export function useFocusedKeys(onKey: KeyHandler): { onFocus(): void; onBlur(): void } {
+export function useFocusedKeys(
+  onKey: KeyHandler,
+  disabled = false,
+): { onFocus(): void; onBlur(): void } {
   const scope = use(CommandScope);
   const handler = useRef(onKey);
   useLayoutEffect(() => {
     handler.current = onKey;
   });
-  useEffect(() => () => forget(handler), []);
+  // A control that is removed or disabled loses the focus without a blur event.
+  useEffect(() => () => forget(handler), [disabled]);
   return { onFocus: () => remember({ scope, handler }), onBlur: () => forget(handler) };
 }

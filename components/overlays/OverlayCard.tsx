@@ -6,6 +6,7 @@ import type { ViewHandle } from '@/hooks/anchor';
 import { useCommands } from '@/hooks/useCommands';
 import { useFocusTrap } from '@/hooks/useFocusTrap';
 import { Direction } from '../Direction';
+import { INNER_RING, NO_RING } from '../focusRing';
 import { IconButton } from '../IconButton';
 import { Label } from '../Label';
 import { ScrollPane } from '../ScrollPane';
@@ -35,7 +36,7 @@ export function OverlayCard({ overlay, onTop, headless }: Props) {
       tabIndex={-1}
       testID={testID}
       onAccessibilityEscape={dismiss}
-      style={styles.card}
+      style={[styles.card, NO_RING]}
     >
       <Direction style={styles.card}>
         {kind !== 'dialog' && !headless && (
@@ -54,7 +55,7 @@ export function OverlayCard({ overlay, onTop, headless }: Props) {
         )}
         <ScrollPane
           tabIndex={readOnly ? 0 : undefined}
-          style={styles.pane}
+          style={[styles.pane, INNER_RING]}
           contentContainerStyle={styles[kind]}
         >
           {kind === 'dialog' && (
@@ -70,7 +71,7 @@ export function OverlayCard({ overlay, onTop, headless }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, outlineWidth: 0 },
+  card: { flexShrink: 1 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
     paddingEnd: 12,
   },
   title: { flex: 1 },
-  pane: { flexGrow: 0, outlineOffset: -4 },
+  pane: { flexGrow: 0 },
   sheet: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   menu: { padding: space.sm },
   dialog: { gap: space.md, padding: space.lg },

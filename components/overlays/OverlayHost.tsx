@@ -20,6 +20,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const tooltip = useShownTooltip();
   const insets = useSafeAreaInsets();
   const top = stack.at(-1);
+  // At the bottom it would cover a sheet's buttons.
+  const toastPlace = top ? { top: insets.top + space.md } : { bottom: insets.bottom + TOAST_LIFT };
 
   useEffect(() => {
     if (!top || Platform.OS === 'web') return;
@@ -38,7 +40,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       {stack.map((overlay) => (
         <OverlayFrame key={overlay.scope} overlay={overlay} onTop={overlay === top} />
       ))}
-      <View style={[styles.toasts, { bottom: insets.bottom + TOAST_LIFT }]}>
+      <View style={[styles.toasts, toastPlace]}>
         <View role="status" style={styles.toast}>
           {toast && <ToastView toast={toast} />}
         </View>
