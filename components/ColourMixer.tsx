@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
@@ -19,6 +20,9 @@ const opaque = (hex: string): Colour => hex.slice(0, 7).toUpperCase();
 export function ColourMixer({ value, onChange, onPreview }: Props) {
   const { t } = useTranslation();
   const keys = useFocusedKeys(({ key }) => (key.startsWith('Arrow') ? 'platform' : undefined));
+  const dropPreview = useEffectEvent(() => onPreview?.(null));
+  useEffect(() => () => dropPreview(), []);
+
   return (
     <View style={styles.stack}>
       {/* The picker lays itself out for the direction that the app was launched in. */}

@@ -74,6 +74,7 @@ export function Touchable({
   const anchor = ref ?? ownRef;
   const [pointedAt, setPointedAt] = useState(false);
   const [focused, setFocused] = useState(false);
+  const longPressed = useRef(false);
   const hovered = pointedAt && !disabled;
   const hideTooltip = useTooltip(anchor, hovered ? tooltip : undefined, shortcut);
 
@@ -117,7 +118,16 @@ export function Touchable({
         {...rest}
         disabled={disabled}
         onPress={press}
-        onLongPress={hold && (() => hold(anchor))}
+        onLongPress={
+          hold &&
+          (() => {
+            longPressed.current = true;
+            hold(anchor);
+          })
+        }
+        onTouchStart={() => (longPressed.current = false)}
+        // A browser would turn the lifted finger into a click on what has just opened under it.
+        onTouchEnd={(event) => longPressed.current && event.preventDefault()}
         onFocus={(event) => {
           keys.onFocus();
           setFocused(true);

@@ -28,15 +28,17 @@ export const CommandScope = createContext(SCREEN_SCOPE);
 /** Layers are kept newest first. Only those in `topScope` get keys. */
 export const useCommandLayers = create(() => ({ layers: [] as Layer[], topScope: SCREEN_SCOPE }));
 
-export function addLayer(layer: Layer): () => void {
-  useCommandLayers.setState(({ layers }) => ({
-    layers: [...layers, layer].sort((a, b) => b.rank - a.rank),
-  }));
-  return () =>
-    useCommandLayers.setState(({ layers }) => ({
-      layers: layers.filter((other) => other !== layer),
-    }));
-}
+const layersBut = (rank: number) =>
+  useCommandLayers.getState().layers.filter((layer) => layer.rank !== rank);
+
+/** Adds the layer or replaces it in one step, so that no button sees a gap. */
+export const putLayer = (layer: Layer): void =>
+  useCommandLayers.setState({
+    layers: [...layersBut(layer.rank), layer].sort((a, b) => b.rank - a.rank),
+  });
+
+export const removeLayer = (rank: number): void =>
+  useCommandLayers.setState({ layers: layersBut(rank) });
 
 export const layerFor = (id: CommandId, scope: number): Layer | undefined =>
   useCommandLayers

@@ -1,5 +1,5 @@
 import { use, useLayoutEffect, useMemo, useRef } from 'react';
-import { addLayer, CommandScope, type CommandHandlers } from './commandLayers';
+import { CommandScope, putLayer, removeLayer, type CommandHandlers } from './commandLayers';
 
 let lastRank = 0;
 const nextRank = () => ++lastRank;
@@ -19,7 +19,10 @@ export function useCommands(handlers: CommandHandlers, { active = true } = {}): 
     .join();
 
   useLayoutEffect(() => {
-    if (rank !== null)
-      return addLayer({ scope, rank, enabled: enabled.split(','), handlers: latest });
+    if (rank !== null) putLayer({ scope, rank, enabled: enabled.split(','), handlers: latest });
   }, [scope, rank, enabled]);
+
+  useLayoutEffect(() => {
+    if (rank !== null) return () => removeLayer(rank);
+  }, [rank]);
 }
