@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/registerApp';
+import { openServices } from '@/services';
+
+registerApp(openServices);
