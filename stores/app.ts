@@ -18,7 +18,7 @@ export async function launchApp(services: Services) {
   const editor = createEditor(ledger);
   const openProjectId = (): string | null => editor.store.getState().projectId;
   const sweeper = createSweeper(services, ledger, () => openProjectId() !== null);
-  const catalog = createCatalog(services, ledger, sweeper);
+  const catalog = createCatalog(services, ledger, sweeper, editor);
   const library = createLibrary(services, ledger, sweeper);
   const removal = createRemovalQueue(services, ledger, openProjectId);
   const settings = createSettings(services.settings);
@@ -27,8 +27,6 @@ export async function launchApp(services: Services) {
     if (previous.projectId && !projectId) sweeper.sweepLogos().catch(console.error);
   });
 
-  // These are about to be loaded, after which the sweep would have to leave them alone.
-  await sweeper.sweepProjects(await services.projects.unfinishedIds());
   await removal.resume();
   await Promise.all([settings.load(), catalog.refresh(), library.refresh()]);
 

@@ -3,6 +3,7 @@ import { BUILT_IN_PRESETS } from '@/config/presets';
 import { forgetPreset } from '@/domain/edits';
 import type { Services } from '@/domain/ports';
 import type { Composition, Preset, Profile } from '@/domain/project';
+import type { Editor } from './editor';
 import type { Ledger } from './ledger';
 import type { Sweeper } from './sweeper';
 
@@ -12,6 +13,12 @@ interface CatalogState {
   profiles: readonly Profile[];
 }
 
+function assertCustom(presetId: string): void {
+  if (BUILT_IN_PRESETS.some(({ id }) => id === presetId)) {
+    throw new Error(`The preset ${presetId} is built in`);
+  }
+}
+
 export type Catalog = ReturnType<typeof createCatalog>;
 
 /** Presets and profiles. Each change is stored first and shown second, and rejects if it fails. */
@@ -19,6 +26,7 @@ export function createCatalog(
   { presets, profiles, newId }: Services,
   ledger: Ledger,
   sweeper: Sweeper,
+  editor: Editor,
 ) {
   const store = createStore<CatalogState>(() => ({ presets: BUILT_IN_PRESETS, profiles: [] }));
 
@@ -54,6 +62,7 @@ export function createCatalog(
 
     /** Without an id it is a new preset. Resolves to the id. */
     async savePreset(fields: Omit<Preset, 'id' | 'builtIn'>, id = newId()): Promise<string> {
+      assertCustom(id);
       await presets.save({ ...fields, id, builtIn: false });
       await refresh();
       await dropThumbnails(await projectsUsing(id));
@@ -61,6 +70,7 @@ export function createCatalog(
     },
 
     async removePreset(id: string): Promise<void> {
+      assertCustom(id);
       const affected = await projectsUsing(id);
       await ledger.rewrite(
         () => presets.remove(id),
@@ -69,6 +79,7 @@ export function createCatalog(
           return composition === project.composition ? project : { ...project, composition };
         },
       );
+      editor.amendHistory(forgetPreset(id));
       await refresh();
       await dropThumbnails(affected);
     },

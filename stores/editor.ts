@@ -4,7 +4,8 @@ import type { Edit } from '@/domain/edits';
 import { failureCode, type FailureCode } from '@/domain/failure';
 import { EMPTY_HISTORY, record, travel, type History } from '@/domain/history';
 import { findItem, type ItemRef } from '@/domain/items';
-import type { Brush, Composition } from '@/domain/project';
+import type { Brush, Composition, Project } from '@/domain/project';
+import { keptObjects } from '@/domain/subject';
 import type { Ledger } from './ledger';
 
 export interface EditorState {
@@ -36,6 +37,10 @@ const NOTHING_OPEN = {
   highlightedObjectId: null,
 } satisfies Partial<EditorState>;
 
+function dropsEveryObject(project: Project): boolean {
+  return project.removal.objects.length > 0 && keptObjects(project).length === 0;
+}
+
 export type Editor = ReturnType<typeof createEditor>;
 
 /** The editing session. Every change to a composition goes through `edit`, to history and saver. */
@@ -43,10 +48,12 @@ export function createEditor(ledger: Ledger) {
   const store = createStore<EditorState>(() => ({ ...NOTHING_OPEN, tool: 'frame', brushSize: 50 }));
   let openBurst: string | undefined;
 
-  function composition(): Composition | undefined {
+  function openProject(): Project | undefined {
     const { projectId } = store.getState();
-    return projectId ? ledger.peek(projectId)?.composition : undefined;
+    return projectId ? ledger.peek(projectId) : undefined;
   }
+
+  const composition = (): Composition | undefined => openProject()?.composition;
 
   function replace(next: Composition, history: History<Composition>): void {
     const { projectId, selection } = store.getState();
@@ -102,15 +109,22 @@ export function createEditor(ledger: Ledger) {
 
     /** Edits in a row that name the same burst, such as typing or a held key, are one undo step. */
     edit(change: Edit, burst?: string): void {
-      const present = composition();
-      const next = present && change(present);
-      if (!present || !next || JSON.stringify(next) === JSON.stringify(present)) {
-        return endPreview();
-      }
+      const project = openProject();
+      if (!project) return endPreview();
+      const present = project.composition;
+      const next = change(present);
+      const unchanged = JSON.stringify(next) === JSON.stringify(present);
+      if (unchanged || dropsEveryObject({ ...project, composition: next })) return endPreview();
       const { history } = store.getState();
       const continues = burst !== undefined && burst === openBurst;
       openBurst = burst;
       replace(next, continues ? history : record(history, present));
+    },
+
+    /** Changes every step, so that undo cannot bring back something that is gone for good. */
+    amendHistory(change: Edit): void {
+      const { past, future } = store.getState().history;
+      store.setState({ history: { past: past.map(change), future: future.map(change) } });
     },
 
     endBurst(): void {

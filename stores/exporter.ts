@@ -4,7 +4,7 @@ import { Failure } from '@/domain/failure';
 import { canvasSize } from '@/domain/framing';
 import { RANGES } from '@/domain/limits';
 import type { ExportedFile, Services } from '@/domain/ports';
-import type { Project } from '@/domain/project';
+import { segmentationState, type Project } from '@/domain/project';
 import { awaitsMask, subjectMaskPaths } from '@/domain/subject';
 import type { Catalog } from './catalog';
 import type { Ledger } from './ledger';
@@ -36,10 +36,14 @@ export function createExporter({ renderer }: Services, ledger: Ledger, catalog: 
     onProgress?: (share: number) => void,
   ): Promise<FinishedExport> {
     void ledger.flush();
-    const waiting = ledger.peek(id);
-    if (waiting && awaitsMask(waiting)) renderer.warmUp(waiting.source);
+    const asked = ledger.peek(id) ?? (await ledger.load(id));
+    if (awaitsMask(asked)) renderer.warmUp(asked.source);
 
     const project = await settled(id);
+    // The seller expected a cut-out. Asking again, with the failure on screen, gives the whole photo.
+    if (awaitsMask(asked) && segmentationState(project) === 'failed') {
+      throw new Failure(project.removal.failure === 'storageFull' ? 'storageFull' : 'unexpected');
+    }
     const { source, composition } = project;
     const { presets } = catalog.store.getState();
     const size = canvasSize(composition, source, presets);

@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { failureCode, type FailureCode } from '@/domain/failure';
+import { projectFolder } from '@/domain/paths';
 import type { Storage } from '@/domain/ports';
 import type { Project } from '@/domain/project';
+import { pathsIn, removeStrays } from './strays';
 
 const SAVE_DELAY_MS = 300;
 const RETRY_DELAY_MS = 3000;
@@ -35,7 +37,15 @@ export function createLedger({ projects: rows, files }: Storage) {
     const oldThumbnail = stored.get(project.id)?.thumbnailPath;
     await rows.save(project);
     stored.set(project.id, project);
-    if (oldThumbnail && oldThumbnail !== project.thumbnailPath) await files.remove(oldThumbnail);
+    if (oldThumbnail && oldThumbnail !== project.thumbnailPath) {
+      await files.remove(oldThumbnail).catch(console.error);
+    }
+  }
+
+  /** Only now is it certain that no file of the project is waiting for its row. */
+  async function tidy(id: string): Promise<void> {
+    const paths = await pathsIn(files, projectFolder(id));
+    await removeStrays(files, paths, await rows.referencedPaths(id));
   }
 
   function saveIn(delay: number): void {
@@ -63,13 +73,15 @@ export function createLedger({ projects: rows, files }: Storage) {
     peek,
     flush,
 
+    /** The first load also removes the files that a killed write left in the project's folder. */
     load(id: string): Promise<Project> {
       return inTurn(async () => {
-        const project = peek(id) ?? (await rows.load(id));
-        if (!stored.has(id)) {
-          stored.set(id, project);
-          hold(id, project);
-        }
+        const held = peek(id);
+        if (held) return held;
+        const project = await rows.load(id);
+        await tidy(id).catch(console.error);
+        stored.set(id, project);
+        hold(id, project);
         return project;
       });
     },

@@ -31,15 +31,24 @@ export function createRemovalQueue(
   }
 
   async function segment(project: Project, signal: AbortSignal): Promise<Partial<Removal>> {
+    // Stored first, or a run that takes the app down would be repeated at every launch.
+    await ledger.flush();
     const { objects } = await segmenter.segment(project.source.previewPath, {
       maskFolder: projectFolder(project.id),
       lowMemory: needsSmallModel(project),
       signal,
-      onRoughMask: (mask) => store.setState({ rough: { projectId: project.id, mask } }),
+      onRoughMask(mask) {
+        if (!signal.aborted) store.setState({ rough: { projectId: project.id, mask } });
+      },
     });
-    if (signal.aborted) await Promise.all(objects.map(({ maskPath }) => files.remove(maskPath)));
     if (objects.length === 0) return { run: 'failed', failure: 'noSubject' };
     return { run: 'done', objects: objects.map((object) => ({ ...object, id: newId() })) };
+  }
+
+  async function discard(id: string, { objects = [] }: Partial<Removal>): Promise<void> {
+    // A mask written while its project was being deleted brings the folder back.
+    if (!ledger.peek(id)) return files.remove(projectFolder(id));
+    for (const { maskPath } of objects) await files.remove(maskPath);
   }
 
   async function run(project: Project): Promise<void> {
@@ -47,8 +56,6 @@ export function createRemovalQueue(
     const controller = new AbortController();
     current = { id, controller };
     setRemoval(id, { run: 'running', failure: null });
-    // Stored at once, so that the next launch can tell if this run took the app down.
-    void ledger.flush();
 
     const outcome = await segment(project, controller.signal).catch((error): Partial<Removal> => {
       const full = failureCode(error) === 'storageFull';
@@ -57,8 +64,7 @@ export function createRemovalQueue(
     const cancelled = controller.signal.aborted;
     setRemoval(id, cancelled ? { run: 'pending' } : { ...outcome, interruptions: 0 });
     store.setState({ rough: null });
-    // A mask written while its project was being deleted brings the folder back.
-    if (!ledger.peek(id)) await files.remove(projectFolder(id)).catch(console.error);
+    if (cancelled) await discard(id, outcome).catch(console.error);
     current = null;
     void ledger.flush();
     advance();

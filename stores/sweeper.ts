@@ -1,6 +1,7 @@
 import { LOGOS_FOLDER, projectFolder, PROJECTS_FOLDER } from '@/domain/paths';
 import type { Storage } from '@/domain/ports';
 import type { Ledger } from './ledger';
+import { pathsIn, removeStrays } from './strays';
 
 export type Sweeper = ReturnType<typeof createSweeper>;
 
@@ -11,38 +12,32 @@ export function createSweeper(
   isEditing: () => boolean,
 ) {
   const beingCreated = new Set<string>();
-  const untouched = (id: string): boolean => !beingCreated.has(id) && !ledger.peek(id);
 
   async function sweepProject(id: string): Promise<void> {
-    const folder = projectFolder(id);
-    const names = await files.list(folder);
+    const paths = await pathsIn(files, projectFolder(id));
     const wanted = await rows.referencedPaths(id);
     // A project in use may have files whose rows are still on their way.
-    if (!untouched(id)) return;
-    if (wanted.size === 0) return files.remove(folder);
-    for (const path of names.map((name) => `${folder}/${name}`)) {
-      if (!wanted.has(path)) await files.remove(path);
-    }
-  }
-
-  async function sweepLogos(): Promise<void> {
-    const names = await files.list(LOGOS_FOLDER);
-    if (names.length === 0) return;
-    await ledger.flush();
-    const wanted = await rows.logoPaths();
-    // Undo can bring a logo back, and an unsaved project may name one.
-    if (isEditing() || ledger.store.getState().saveFailure) return;
-    for (const path of names.map((name) => `${LOGOS_FOLDER}/${name}`)) {
-      if (!wanted.has(path)) await files.remove(path);
-    }
+    if (beingCreated.has(id) || ledger.peek(id)) return;
+    if (wanted.size === 0) return files.remove(projectFolder(id));
+    // Loading tidies the folder. A damaged project does not load, and so keeps its photo.
+    if (paths.some((path) => !wanted.has(path))) await ledger.load(id).catch(() => null);
   }
 
   return {
-    sweepLogos,
+    async sweepProjects(): Promise<void> {
+      for (const id of await files.list(PROJECTS_FOLDER))
+        await sweepProject(id).catch(console.error);
+    },
 
-    /** Without ids, every folder. */
-    async sweepProjects(ids?: readonly string[]): Promise<void> {
-      for (const id of ids ?? (await files.list(PROJECTS_FOLDER))) await sweepProject(id);
+    async sweepLogos(): Promise<void> {
+      // Undo can bring a logo back, and an unsaved project may name one.
+      if (isEditing()) return;
+      const paths = await pathsIn(files, LOGOS_FOLDER);
+      if (paths.length === 0) return;
+      await ledger.flush();
+      const wanted = await rows.logoPaths();
+      if (isEditing() || ledger.store.getState().saveFailure) return;
+      await removeStrays(files, paths, wanted);
     },
 
     /** Keeps the sweep off a new project's folder, and removes the folder if creating it fails. */
@@ -51,7 +46,7 @@ export function createSweeper(
       try {
         await create();
       } catch (error) {
-        await files.remove(projectFolder(id));
+        await files.remove(projectFolder(id)).catch(console.error);
         throw error;
       } finally {
         beingCreated.delete(id);

@@ -23,7 +23,8 @@ export function createThumbnails(
     const project = await ledger.load(id);
     if (project.thumbnailPath) return;
     const { source, composition } = project;
-    const canvas = canvasSize(composition, source, catalog.store.getState().presets);
+    const { presets } = catalog.store.getState();
+    const canvas = canvasSize(composition, source, presets);
     const { bytes } = await renderer.render({
       source,
       maskPaths: subjectMaskPaths(project),
@@ -37,7 +38,11 @@ export function createThumbnails(
 
     const latest = ledger.peek(id);
     if (!latest) return files.remove(projectFolder(id));
-    if (latest.composition !== composition || latest.removal.objects !== project.removal.objects) {
+    const stale =
+      latest.composition !== composition ||
+      latest.removal.objects !== project.removal.objects ||
+      catalog.store.getState().presets !== presets;
+    if (stale) {
       await files.remove(thumbnailPath);
       return draw(id);
     }
