@@ -23,7 +23,7 @@ function westernize(text: string): string {
 }
 
 export function readNumber(text: string, { min, max, step }: Range): Reading<number> {
-  let plain = westernize(text).replace(/(px|°|%)$/i, '');
+  let plain = westernize(text).replace(/(px|pt|°|%|\u066A)$/i, '');
   if (!plain) return { problem: { code: 'required' } };
 
   if (/^[+-]?[1-9]\d{0,2}\.\d{3}$/.test(plain) && max >= 1000) {
