@@ -1,6 +1,7 @@
 import type { Services } from '@/domain/ports';
 import { createCatalog } from './catalog';
 import { createEditor } from './editor';
+import { createExportChoices } from './exportChoices';
 import { createExporter } from './exporter';
 import { createImporter } from './importer';
 import { createLedger } from './ledger';
@@ -40,6 +41,7 @@ export async function launchApp(services: Services) {
     settings,
     importer: createImporter(services, ledger, catalog, sweeper),
     exporter: createExporter(services, ledger, catalog),
+    exportChoices: createExportChoices(),
     thumbnails: createThumbnails(services, ledger, catalog),
 
     /** Visits every project's folder, so call it once Home is on screen. */

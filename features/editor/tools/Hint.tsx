@@ -1,0 +1,9 @@
+import { Label } from '@/components';
+
+export function Hint({ children }: { children: string }) {
+  return (
+    <Label variant="small" tone="quiet">
+      {children}
+    </Label>
+  );
+}

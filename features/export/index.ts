@@ -1,0 +1,1 @@
+export { openExportSheet } from './openExportSheet';
