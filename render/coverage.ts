@@ -1,18 +1,16 @@
 import { Failure } from '@/domain/failure';
 import { WHOLE_PHOTO } from '@/domain/framing';
-import { boxOfSize, type Point, type Size } from '@/domain/geometry';
-import type { Pixels } from '@/domain/mask/model';
+import { type Point, type Size } from '@/domain/geometry';
 import { outlineOf } from '@/domain/outline';
 import type { Mask } from '@/domain/ports';
 import { WHITE, type Stroke } from '@/domain/project';
 import { AlphaType, ColorType, Skia, type SkImage } from '@/render/skia';
 import { openImage } from './decode';
-import { colourPaint, drawnImage, shaderPaint, sizeOf, stretched } from './drawing';
+import { colourPaint, drawnImage, isolated, pixelsOf, sizeOf } from './drawing';
+import { MASK_SIDE } from './matte';
 import { paintStrokes } from './paintStrokes';
 import { scoped } from './scope';
 
-/** The side of the mask in whose pixels edges are measured. */
-export const MASK_SIDE = 1024;
 const MASK_SIZE = { width: MASK_SIDE, height: MASK_SIDE };
 const ALPHA_ONLY = { colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul };
 
@@ -28,21 +26,17 @@ export function imageOfMask({ width, height, data }: Mask): SkImage {
   return image;
 }
 
-function pixelsOf(image: SkImage): Pixels {
-  const size = sizeOf(image);
-  const layout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  const data = image.readPixels(0, 0, { ...size, ...layout });
-  if (!data) throw new Failure('outOfMemory');
-  return { ...size, data: data as Uint8Array };
-}
-
 export function unionOf(maskFiles: Uint8Array[]): SkImage {
+  if (maskFiles.length === 1) return openImage(maskFiles[0]);
   return scoped((own) => {
     const masks = maskFiles.map((file) => own(openImage(file)));
     const size = masks.length > 0 ? sizeOf(masks[0]) : MASK_SIZE;
     return drawnImage(size, (canvas) => {
       for (const mask of masks) {
-        canvas.drawPaint(shaderPaint(own, stretched(own, mask, boxOfSize(size))));
+        isolated(canvas, () => {
+          canvas.scale(size.width / mask.width(), size.height / mask.height());
+          canvas.drawImage(mask, 0, 0);
+        });
       }
     });
   });

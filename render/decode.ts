@@ -1,6 +1,7 @@
 import { Failure } from '@/domain/failure';
-import { ColorType, Skia, type SkImage } from '@/render/skia';
-import { scoped } from './scope';
+import { AlphaType, Skia, type SkImage } from '@/render/skia';
+import type { Offload } from './offload';
+import { scoped, type Disposable } from './scope';
 
 /** Reads the header only; Skia decodes the pixels when they are drawn. */
 export function openImage(file: Uint8Array): SkImage {
@@ -11,20 +12,30 @@ export function openImage(file: Uint8Array): SkImage {
   return image;
 }
 
-/** Decodes the pixels; a caller may do so on another thread. */
-export type Unpack = (image: SkImage) => Promise<SkImage | null>;
+export interface Decoded extends Disposable {
+  image: SkImage;
+  opaque: boolean;
+}
 
-export const unpackHere: Unpack = async (image) => image.makeNonTextureImage();
+/** Null when memory runs out. Skia is an argument, because a worklet captures its imports early. */
+function unpack(skia: typeof Skia, packed: SkImage): SkImage | null {
+  'worklet';
+  const surface = skia.Surface.Make(packed.width(), packed.height());
+  if (!surface) return null;
+  surface.getCanvas().drawImage(packed, 0, 0);
+  const image = surface.makeImageSnapshot();
+  surface.dispose();
+  return image;
+}
 
 /** A photo is too large for Skia's own cache, and would be decoded again for every draw. */
-export async function decodePhoto(file: Uint8Array, unpack: Unpack): Promise<SkImage> {
+export async function decodeImage(file: Uint8Array, offload: Offload): Promise<Decoded> {
   const packed = openImage(file);
-  // Grey ones do fit, and Skia's browser build cannot copy them.
-  if (packed.getImageInfo().colorType === ColorType.Gray_8) return packed;
   try {
-    const photo = await unpack(packed);
-    if (!photo) throw new Failure('outOfMemory');
-    return photo;
+    const opaque = packed.getImageInfo().alphaType === AlphaType.Opaque;
+    const image = await offload(unpack, Skia, packed);
+    if (!image) throw new Failure('outOfMemory');
+    return { image, opaque, dispose: () => image.dispose() };
   } finally {
     packed.dispose();
   }

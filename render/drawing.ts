@@ -1,7 +1,8 @@
 import { Failure } from '@/domain/failure';
-import type { Box, Size } from '@/domain/geometry';
+import { boxOfSize, type Box, type Size } from '@/domain/geometry';
+import type { Pixels } from '@/domain/mask/model';
 import type { Colour } from '@/domain/project';
-import { FilterMode, MipmapMode, Skia, TileMode } from '@/render/skia';
+import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode } from '@/render/skia';
 import type { SkCanvas, SkColorFilter, SkImage, SkPaint, SkRect, SkShader } from '@/render/skia';
 import { scoped, type Own } from './scope';
 
@@ -58,12 +59,20 @@ export function blurred(image: SkImage, sigma: number): SkImage {
   });
 }
 
-export function ramped(image: SkImage, from: number, to: number): SkImage {
-  return drawnImage(sizeOf(image), (canvas, own) => {
-    const paint = own(Skia.Paint());
-    paint.setColorFilter(alphaRamp(own, from, to));
-    canvas.drawImage(image, 0, 0, paint);
+/** Each pixel is the mean of four. */
+export function halved(image: SkImage): SkImage {
+  const size = { width: Math.ceil(image.width() / 2), height: Math.ceil(image.height() / 2) };
+  return drawnImage(size, (canvas, own) => {
+    canvas.drawPaint(shaderPaint(own, stretched(own, image, boxOfSize(size))));
   });
+}
+
+export function pixelsOf(image: SkImage): Pixels {
+  const size = sizeOf(image);
+  const layout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const data = image.readPixels(0, 0, { ...size, ...layout });
+  if (!data) throw new Failure('outOfMemory');
+  return { ...size, data: data as Uint8Array };
 }
 
 /** Leaves the canvas's transform and clip as it found them. */
@@ -80,5 +89,7 @@ export function isolated(canvas: SkCanvas, draw: (own: Own) => void): void {
 export function beginFade(canvas: SkCanvas, own: Own, opacity: number, box: Box): void {
   const paint = own(Skia.Paint());
   paint.setAlphaf(opacity);
-  canvas.saveLayer(paint, rectOf(box));
+  paint.setAntiAlias(false);
+  // Given a plain object, the phones' `saveLayer` reads the bounds after it has freed them.
+  canvas.saveLayer(paint, Skia.XYWHRect(box.x, box.y, box.w, box.h));
 }

@@ -16,6 +16,11 @@ export function createParts() {
     return keep(key, () => part);
   }
 
+  /** Keeps a part through this round if it exists. */
+  function spare(key: string): void {
+    wanted.add(key);
+  }
+
   /** Ends a round, and disposes of what it did not ask for. */
   function sweep(): void {
     for (const [key, part] of parts) {
@@ -31,5 +36,5 @@ export function createParts() {
     sweep();
   }
 
-  return { keep, load, sweep, clear };
+  return { keep, load, spare, sweep, clear };
 }

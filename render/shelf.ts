@@ -6,10 +6,12 @@ import type { SkImage, SkTypeface } from '@/render/skia';
 import type { Artwork } from './artwork';
 import { blurPatchImage } from './blurPatch';
 import { imageOfMask, subjectOutline, unionOf } from './coverage';
-import { decodePhoto, unpackHere, type Unpack } from './decode';
+import { decodeImage } from './decode';
 import { sizeOf } from './drawing';
+import { edgeColoursOf } from './edgeColours';
 import { loadFace, typeset } from './lettering';
-import { refineEdge } from './matte';
+import { smoothMatte, refineEdge, type Matte } from './matte';
+import { inThisThread, type Offload } from './offload';
 import { createParts } from './parts';
 
 export type { Artwork };
@@ -30,43 +32,55 @@ export interface ArtworkRequest {
 export interface Shelf {
   /** One call at a time. When it resolves, the artwork before it must no longer be painted. */
   prepare(request: ArtworkRequest): Promise<Artwork>;
+  /** Also ends the artwork of a call in flight. The shelf can be used again. */
   dispose(): void;
 }
+
+/** The masks as the models left them. */
+interface Coverage {
+  key: string;
+  matte: Matte;
+}
+
+const imageKey = (path: string) => `image ${path}`;
 
 /** Makes what a scene is painted with, and remakes a part only when its inputs change. */
 export function createShelf(
   files: Pick<FileStore, 'read'>,
   fonts: FontSource,
-  unpack: Unpack = unpackHere,
+  offload: Offload = inThisThread,
 ): Shelf {
   const parts = createParts();
   let roughMasks = { count: 0, last: null as Mask | null };
   let framed: { inputs: unknown[]; outline: readonly Point[] } | null = null;
-  let disposals = 0;
+  let call: { abandoned: boolean } | null = null;
 
   const imageAt = (path: string) =>
-    parts.load(`image ${path}`, async () => decodePhoto(await files.read(path), unpack));
+    parts.load(imageKey(path), async () => decodeImage(await files.read(path), offload));
 
-  async function coverageFor({ maskPaths, roughMask }: ArtworkRequest) {
+  async function coverageFor({ maskPaths, roughMask }: ArtworkRequest): Promise<Coverage | null> {
     const key = `masks ${JSON.stringify(maskPaths)}`;
     if (maskPaths) {
       const read = () => Promise.all(maskPaths.map((path) => files.read(path)));
-      return { key, image: await parts.load(key, async () => unionOf(await read())) };
+      return { key, matte: await parts.load(key, async () => smoothMatte(unionOf(await read()))) };
     }
     if (!roughMask) return null;
     if (roughMask !== roughMasks.last)
       roughMasks = { count: roughMasks.count + 1, last: roughMask };
     const roughKey = `rough ${roughMasks.count}`;
-    return { key: roughKey, image: parts.keep(roughKey, () => imageOfMask(roughMask)) };
+    return {
+      key: roughKey,
+      matte: parts.keep(roughKey, () => smoothMatte(imageOfMask(roughMask))),
+    };
   }
 
-  function matteFor({ key, image }: { key: string; image: SkImage }, edgePx: number): SkImage {
-    const matte = parts.keep(`matte ${edgePx} ${key}`, () => {
+  function matteFor({ key, matte }: Coverage, edgePx: number): Matte {
+    const { refined } = parts.keep(`edge ${edgePx} ${key}`, () => {
       performance.mark('matte');
-      const refined = edgePx > 0 ? refineEdge(image, edgePx) : null;
-      return { refined, dispose: () => refined?.dispose() };
+      const made = edgePx > 0 ? refineEdge(matte, edgePx) : null;
+      return { refined: made, dispose: () => made?.dispose() };
     });
-    return matte.refined ?? image;
+    return refined ?? matte;
   }
 
   function outlineFor(request: ArtworkRequest, coverage: SkImage | null): readonly Point[] {
@@ -103,27 +117,36 @@ export function createShelf(
 
   async function gather(request: ArtworkRequest): Promise<Artwork> {
     const { source, composition, draft } = request;
-    const photoPath = draft ? source.previewPath : source.path;
-    const photo = await imageAt(photoPath);
+    // Whatever is worked out from the photo uses the reduced copy, so preview and export agree.
+    const preview = await imageAt(source.previewPath);
+    const photo = draft ? preview : await imageAt(source.path);
+    // A thumbnail must not push out the photo that an export will need.
+    parts.spare(imageKey(source.path));
     const coverage = await coverageFor(request);
     const logo = composition.watermark && (await imageAt(composition.watermark.logoPath));
     const paragraphOf = await letteringFor(composition.labels);
     return {
-      photo,
+      photo: photo.image,
       matte: coverage && matteFor(coverage, composition.edgeRefinePx),
-      edgeColours: null,
-      outline: outlineFor(request, coverage?.image ?? null),
+      // A rough mask is too coarse for this, and a photo's own cut-out has no old background.
+      edgeColours:
+        coverage && request.maskPaths && preview.opaque
+          ? parts.keep(`colours ${source.previewPath} ${coverage.key}`, () =>
+              edgeColoursOf(preview.image, coverage.matte),
+            )
+          : null,
+      outline: outlineFor(request, coverage?.matte.image ?? null),
       blurPatches: composition.blurRegions
         .filter(({ enabled, bbox }) => enabled && bbox.w > 0 && bbox.h > 0)
         .map((region) => ({
           box: scaleBox(region.bbox, source),
           image: parts.keep(
-            `blur ${JSON.stringify([photoPath, region.bbox, region.strength])}`,
-            () => blurPatchImage(photo, source, region),
+            `blur ${JSON.stringify([source.previewPath, region.bbox, region.strength])}`,
+            () => blurPatchImage(preview.image, source, region),
           ),
         })),
-      logo,
-      logoSize: logo && sizeOf(logo),
+      logo: logo && logo.image,
+      logoSize: logo && sizeOf(logo.image),
       paragraphOf,
       measureLabel(label, wrapWidth) {
         const paragraph = paragraphOf(label, wrapWidth);
@@ -133,21 +156,27 @@ export function createShelf(
     };
   }
 
+  function empty(): void {
+    framed = null;
+    parts.clear();
+  }
+
   return {
     async prepare(request) {
-      const before = disposals;
+      const current = (call = { abandoned: false });
       try {
         const artwork = await gather(request);
         parts.sweep();
         return artwork;
       } finally {
-        if (disposals !== before) parts.clear();
+        call = null;
+        if (current.abandoned) empty();
       }
     },
     dispose() {
-      disposals++;
-      framed = null;
-      parts.clear();
+      // A call in flight is still using the parts, and empties the shelf when it ends.
+      if (call) call.abandoned = true;
+      else empty();
     },
   };
 }

@@ -11,8 +11,8 @@ import { paintScene } from '@/render/paintScene';
 import { scoped } from '@/render/scope';
 import { createShelf } from '@/render/shelf';
 import { ImageFormat, Skia, type SkPicture } from '@/render/skia';
-import type { Offload } from '@/services/workers/offload';
-import { drawBand, encode, unpackImage } from './raster';
+import type { Offload } from '@/render/offload';
+import { drawBand, encode } from './raster';
 
 const BAND_PIXELS = 4_000_000;
 /** How much of the progress is drawing; encoding reports none. */
@@ -37,10 +37,7 @@ function record(scene: Scene, artwork: Artwork, flatten: boolean): SkPicture {
 
 /** Turns jobs into files, one at a time. It takes and gives plain data, so it can be a worker. */
 export function createPress(files: Pick<FileStore, 'read'>, fonts: FontSource, offload: Offload) {
-  // Thumbnails have their own shelf, so that they do not push out the photo that an export needs.
-  const [drafts, finals] = [0, 1].map(() =>
-    createShelf(files, fonts, (image) => offload(unpackImage, image)),
-  );
+  const shelf = createShelf(files, fonts, offload);
 
   async function print(picture: SkPicture, job: RenderJob, onProgress: Progress) {
     const { width, height } = job.size;
@@ -62,7 +59,7 @@ export function createPress(files: Pick<FileStore, 'read'>, fonts: FontSource, o
 
   return {
     async preload(source: Source): Promise<void> {
-      await finals.prepare({
+      await shelf.prepare({
         source,
         maskPaths: null,
         composition: DEFAULT_COMPOSITION,
@@ -71,7 +68,7 @@ export function createPress(files: Pick<FileStore, 'read'>, fonts: FontSource, o
     },
 
     async render(job: RenderJob, onProgress: Progress): Promise<Rendering> {
-      const artwork = await (job.draft ? drafts : finals).prepare(job);
+      const artwork = await shelf.prepare(job);
       const scene = buildScene(job.composition, job.source, job.size, artwork);
       const picture = record(scene, artwork, job.format === 'jpeg');
       try {
@@ -82,8 +79,7 @@ export function createPress(files: Pick<FileStore, 'read'>, fonts: FontSource, o
     },
 
     async release(): Promise<void> {
-      drafts.dispose();
-      finals.dispose();
+      shelf.dispose();
     },
   };
 }

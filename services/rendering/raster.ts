@@ -2,11 +2,7 @@
 
 import type { Size } from '@/domain/geometry';
 import { ClipOp } from '@/render/skia';
-import type { ImageFormat, SkImage, SkPicture, SkSurface } from '@/render/skia';
-
-export function unpackImage(image: SkImage): SkImage | null {
-  return image.makeNonTextureImage();
-}
+import type { ImageFormat, SkPicture, SkSurface } from '@/render/skia';
 
 /** A layer is only as large as the clip, so drawing in bands bounds the memory that layers take. */
 export function drawBand(surface: SkSurface, picture: SkPicture, top: number, band: Size): void {

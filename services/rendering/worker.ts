@@ -3,7 +3,7 @@ import { loadSkia } from '@/render/skia';
 import { files } from '@/services/files';
 import { fonts } from '@/services/fonts';
 import { absolute } from '@/services/workers/absolute';
-import { inThisThread } from '@/services/workers/offload';
+import { inThisThread } from '@/render/offload';
 import { createPress } from './press';
 
 expose({

@@ -19,7 +19,7 @@ export async function decode(file: Uint8Array): Promise<Decoded> {
   const { width, height } = info;
 
   function at(x: number, y: number): Rgba {
-    const i = 4 * (Math.floor(y) * width + Math.floor(x));
+    const i = 4 * ((y | 0) * width + (x | 0));
     return [data[i], data[i + 1], data[i + 2], data[i + 3]];
   }
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FileStore, FontSource, Renderer } from '@/domain/ports';
 import { facesOf, type Face } from '@/services/fonts/faces';
-import { inThisThread } from '@/services/workers/offload';
+import { inThisThread } from '@/render/offload';
 import { createPress } from '../press';
 import { queuedRenderer } from '../queue';
 

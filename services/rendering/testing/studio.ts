@@ -4,8 +4,12 @@ import { Failure } from '@/domain/failure';
 import type { Size } from '@/domain/geometry';
 import type { RenderJob } from '@/domain/ports';
 import type { Composition, FrameSettings } from '@/domain/project';
+import { buildScene } from '@/domain/scene';
+import { drawnImage } from '@/render/drawing';
+import { paintScene, type PaintOptions } from '@/render/paintScene';
+import { createShelf, type Artwork } from '@/render/shelf';
 import { decode } from '@/tests/support/pixels';
-import { createNodeRenderer } from '.';
+import { createNodeRenderer, nodeFonts } from '.';
 
 export function drawing({ width, height }: Size, shapes: string) {
   const size = `width="${width}" height="${height}"`;
@@ -70,5 +74,23 @@ export async function createStudio({ size = { width: 800, height: 600 }, ...sett
   const file = async (...order: Parameters<typeof job>) =>
     (await renderer.render(job(...order))).bytes;
   const pixels = async (...order: Parameters<typeof job>) => decode(await file(...order));
-  return { disk, put, files, renderer, job, file, pixels };
+  /** What the painter alone makes of a job, with parts of the artwork replaced. */
+  async function painted(
+    changes: Changes,
+    options: Partial<RenderJob>,
+    parts: Partial<Artwork>,
+    paint?: PaintOptions,
+  ) {
+    const order = job(changes, options);
+    const shelf = createShelf(files, nodeFonts);
+    const artwork = { ...(await shelf.prepare(order)), ...parts };
+    const scene = buildScene(order.composition, source, order.size, artwork);
+    const image = drawnImage(order.size, (canvas) => paintScene(canvas, scene, artwork, paint));
+    const png = image.encodeToBytes();
+    image.dispose();
+    shelf.dispose();
+    return decode(png);
+  }
+
+  return { disk, put, files, renderer, job, file, pixels, painted };
 }
