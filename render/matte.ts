@@ -2,8 +2,17 @@ import type { Box } from '@/domain/geometry';
 import { cellsOf } from '@/domain/outlineCells';
 import { BlendMode, Skia } from '@/render/skia';
 import type { SkCanvas, SkImage, SkPaint, SkPath, SkShader } from '@/render/skia';
-import { alphaRamp, blurred, drawnImage, halved, pixelsOf, rectOf, sizeOf } from './drawing';
-import { shaderPaint, stretched } from './drawing';
+import {
+  alphaRamp,
+  blurred,
+  drawnImage,
+  halved,
+  pixelsOf,
+  rectOf,
+  shaderPaint,
+  sizeOf,
+  stretched,
+} from './drawing';
 import { scoped, type Disposable, type Own } from './scope';
 
 /** The side of the mask in whose pixels edges are measured. */
