@@ -12,14 +12,12 @@ import type { StagePointer } from './pointer';
 import type { StageStore } from './stageStore';
 import { STAGE_GETS_WHEEL } from './useWheel';
 
-// The handlers read stores and Skia's layout, which live on the JavaScript thread.
-const ON_JS = { disableReanimated: true } as const;
-
+/** Without Reanimated, as the handlers read stores that live on the JavaScript thread. */
 export function useStageGestures(stage: StageStore, pointer: StagePointer) {
   useEffect(() => useShiftKey.subscribe(pointer.follow), [pointer]);
 
   const press = usePanGesture({
-    ...ON_JS,
+    disableReanimated: true,
     minDistance: 1,
     onBegin({ x, y, pointerType }) {
       Keyboard.dismiss();
@@ -34,19 +32,19 @@ export function useStageGestures(stage: StageStore, pointer: StagePointer) {
     onFinalize: pointer.cancel,
   });
   const twoFingerPan = usePanGesture({
-    ...ON_JS,
+    disableReanimated: true,
     minPointers: 2,
     averageTouches: true,
     enableTrackpadTwoFingerGesture: !STAGE_GETS_WHEEL,
     onUpdate: ({ changeX, changeY }) => stage.pan({ x: changeX, y: changeY }),
   });
   const pinch = usePinchGesture({
-    ...ON_JS,
+    disableReanimated: true,
     onUpdate: ({ scaleChange, focalX, focalY }) =>
       stage.zoom(scaleChange, { x: focalX, y: focalY }),
   });
   const hover = useHoverGesture({
-    ...ON_JS,
+    disableReanimated: true,
     onBegin: ({ x, y }) => pointer.hover({ x, y }),
     onUpdate: ({ x, y }) => pointer.hover({ x, y }),
     onFinalize: () => pointer.hover(null),
