@@ -83,6 +83,16 @@ test('Save waits for the cut-out, and saves once, in the format chosen last', as
   expect(screen.getByText('Image saved')).toBeOnTheScreen();
 });
 
+test('the uncut photo is saved only when asked for after removal has failed', async () => {
+  await showSheet();
+  await press('Save to Photos');
+  await act(() => app.runs[0].crash());
+  await rest();
+  expect(savedFiles()).toEqual([]);
+  await press('Save to Photos');
+  expect(savedFiles()).toHaveLength(1);
+});
+
 test('closing the sheet withdraws a save that is still waiting', async () => {
   await showSheet();
   await press('Save to Photos');

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ColourField, Notice, Section, Segmented, SliderRow } from '@/components';
+import { ColourField, Notice, Segmented, SliderRow } from '@/components';
 import { CANVAS_SWATCHES } from '@/constants';
 import { RuleHints } from '@/context/RuleHints';
 import { setAspect, setFrame } from '@/domain/edits';
 import { RANGES } from '@/domain/limits';
 import { ASPECTS, CORNER_STYLES, WHITE, type FrameSettings } from '@/domain/project';
+import { Field } from './Field';
 import { Panel, type PanelProps } from './Panel';
 import { PresetPicker } from './PresetPicker';
 import { ProfileButtons } from './ProfileButtons';
@@ -34,7 +35,7 @@ export function FramePanel({ project }: PanelProps) {
         allowTransparent
         {...choice((canvasColor: string) => setFrame({ canvasColor }))}
       />
-      <Section title={t('editor.frame.aspect')}>
+      <Field label={t('editor.frame.aspect')}>
         <Segmented
           label={t('editor.frame.aspect')}
           options={ASPECTS.map((value) => ({
@@ -44,8 +45,8 @@ export function FramePanel({ project }: PanelProps) {
           value={presetId ? null : frame.aspect}
           {...choice(setAspect)}
         />
-      </Section>
-      <Section title={t('editor.frame.corners')}>
+      </Field>
+      <Field label={t('editor.frame.corners')}>
         <Segmented
           label={t('editor.frame.corners')}
           options={CORNER_STYLES.map((value) => ({ value, label: t(`editor.frame.${value}`) }))}
@@ -64,7 +65,7 @@ export function FramePanel({ project }: PanelProps) {
             {frame.canvasColor === WHITE && <Notice message={t('editor.frame.whiteOnWhite')} />}
           </>
         )}
-      </Section>
+      </Field>
       <ProfileButtons composition={composition} />
     </Panel>
   );

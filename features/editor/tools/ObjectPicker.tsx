@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Section, showToast } from '@/components';
+import { showToast } from '@/components';
 import { useApp } from '@/context/AppContext';
 import { toggleObject } from '@/domain/edits';
 import type { DetectedObject } from '@/domain/project';
 import { keptObjects } from '@/domain/subject';
+import { Field } from './Field';
 import { Line } from './Line';
 import { ObjectTile } from './ObjectTile';
 import type { PanelProps } from './Panel';
@@ -20,7 +21,7 @@ export function ObjectPicker({ project }: PanelProps) {
   }
 
   return (
-    <Section title={t('editor.subject.objects')}>
+    <Field label={t('editor.subject.objects')}>
       <Line>
         {project.removal.objects.map((object, index) => (
           <ObjectTile
@@ -36,6 +37,6 @@ export function ObjectPicker({ project }: PanelProps) {
           />
         ))}
       </Line>
-    </Section>
+    </Field>
   );
 }

@@ -9,6 +9,7 @@ import { RANGES } from '@/domain/limits';
 import { readNumber } from '@/domain/typedInput';
 import { formatNumber } from '@/i18n';
 import { Dial } from './Dial';
+import { Hint } from './Hint';
 import { Panel, type PanelProps } from './Panel';
 import { useEditProps } from './useEditProps';
 
@@ -57,6 +58,7 @@ export function RotatePanel({ project }: PanelProps) {
         value={rotationDeg}
         {...slider(setRotation)}
       />
+      <Hint>{t('editor.rotate.hint')}</Hint>
     </Panel>
   );
 }
