@@ -2,6 +2,9 @@ import type { Box } from './geometry';
 import { WHITE } from './project';
 import type { Arrow, BlurRegion, Composition, Removal, TextOverlay, Watermark } from './project';
 
+/** The red swatch, which shows on white and on most goods. */
+const INK = '#E02D2D';
+
 export const DEFAULT_COMPOSITION: Composition = {
   removeBackground: true,
   droppedObjectIds: [],
@@ -36,13 +39,13 @@ function stagger(existing: number): number {
 }
 
 export function newLabel(id: string, text: string, existing: number): TextOverlay {
-  return { id, text, color: '#D42C3F', sizePt: 56, x: 0.5, y: 0.12 + stagger(existing) };
+  return { id, text, color: INK, sizePt: 56, x: 0.5, y: 0.12 + stagger(existing) };
 }
 
 export function newArrow(id: string, existing: number): Arrow {
   const y1 = 0.28 + stagger(existing);
   const ends = { x1: 0.2, y1, x2: 0.42, y2: y1 + 0.14 };
-  return { id, ...ends, color: '#D42C3F', thicknessPx: 10, head: 'single' };
+  return { id, ...ends, color: INK, thicknessPx: 10, head: 'single' };
 }
 
 export function newBlurRegion(id: string, bbox: Box, source: BlurRegion['source']): BlurRegion {
