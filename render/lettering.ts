@@ -7,10 +7,16 @@ import { scoped } from './scope';
 const FIRST_LETTER = /\p{L}/u;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
+/** Never let go: Skia's browser build keeps every face that a paragraph used, so a reload leaks. */
+const loadedFaces = new Map<string, SkTypeface>();
+
 export async function loadFace(address: string): Promise<SkTypeface> {
+  const known = loadedFaces.get(address);
+  if (known) return known;
   const data = await Skia.Data.fromURI(address);
   const face = scoped((own) => Skia.Typeface.MakeFreeTypeFaceFromData(own(data)));
   if (!face) throw new Failure('missingFile');
+  loadedFaces.set(address, face);
   return face;
 }
 

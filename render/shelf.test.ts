@@ -92,3 +92,13 @@ test('disposing during a call leaves nothing behind', async () => {
   expect(isDisposed((await pending).photo)).toBe(true);
   expect(isDisposed((await prepare()).photo)).toBe(false);
 });
+
+test('a face is loaded once, however many shelves come and go', async () => {
+  const { shelf, prepare } = await setUp();
+  const labels = [newLabel('a', 'Chip', 0)];
+  await prepare({ labels });
+  shelf.dispose();
+  const load = jest.spyOn(Skia.Data, 'fromURI');
+  await prepare({ labels });
+  expect(load).not.toHaveBeenCalled();
+});

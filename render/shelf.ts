@@ -96,11 +96,7 @@ export function createShelf(
   async function letteringFor(labels: TextOverlay[]): Promise<Artwork['paragraphOf']> {
     const faces = new Map<string, SkTypeface[]>();
     for (const { id, text } of labels) {
-      const loaded: SkTypeface[] = [];
-      for (const address of await fonts.facesFor(text)) {
-        loaded.push(await parts.load(`face ${address}`, () => loadFace(address)));
-      }
-      faces.set(id, loaded);
+      faces.set(id, await Promise.all((await fonts.facesFor(text)).map(loadFace)));
     }
     const paragraphFor = (label: TextOverlay) => {
       const own = faces.get(label.id) ?? [];
