@@ -88,6 +88,7 @@ test('the uncut photo is saved only when asked for after removal has failed', as
   await press('Save to Photos');
   await act(() => app.runs[0].crash());
   await rest();
+  await press('Retry');
   expect(savedFiles()).toEqual([]);
   await press('Save to Photos');
   expect(savedFiles()).toHaveLength(1);

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useApp } from '@/context/AppContext';
 import type { ExportedFile } from '@/domain/ports';
-import { segmentationState } from '@/domain/project';
 import { measureAnchor, type Anchor } from '@/hooks';
 import type { FileMaker } from './fileMaker';
 
@@ -11,7 +10,7 @@ const WINDOW_CORNER = { x: 0, y: 0, w: 1, h: 1 };
 
 /** Sends the file to one destination at a time, as soon as it is made. */
 export function useDelivery(projectId: string, maker: FileMaker, onSaved: () => void) {
-  const { services, ledger, exportChoices } = useApp();
+  const { services, exportChoices } = useApp();
   const shareButton: Anchor = useRef(null);
   const [sendingTo, setSendingTo] = useState<Destination | null>(null);
   const [failure, setFailure] = useState<{ to: Destination; error: unknown } | null>(null);
@@ -26,11 +25,6 @@ export function useDelivery(projectId: string, maker: FileMaker, onSaved: () => 
     [exportChoices, projectId],
   );
 
-  function removalFailed(): boolean {
-    const project = ledger.peek(projectId);
-    return project !== undefined && segmentationState(project) === 'failed';
-  }
-
   async function share(file: ExportedFile) {
     await services.destinations.share(file, (await measureAnchor(shareButton)) ?? WINDOW_CORNER);
   }
@@ -41,10 +35,8 @@ export function useDelivery(projectId: string, maker: FileMaker, onSaved: () => 
     setSendingTo(to);
     setFailure(null);
     try {
-      const expectedCutOut = !removalFailed();
       const made = await maker.latest();
-      // If removal failed during the wait, the sheet says so and the seller decides again.
-      if (made && !(expectedCutOut && removalFailed())) {
+      if (made) {
         await (to === 'share' ? share(made.file) : services.destinations.saveToPhotos(made.file));
         delivered.current = true;
         // The sheet is closing, and stays busy until it has. A cancelled share looks like a done

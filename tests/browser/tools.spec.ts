@@ -185,3 +185,22 @@ test('a new label takes the typing at once, as one undo step', async ({ page }) 
   await button(panel(page), 'Delete').click();
   await expect(field).toBeHidden();
 });
+
+test('the Frame tool previews on hover, and follows a preset chosen by key', async ({ page }) => {
+  await importPhoto(page, await oneBall());
+  await keepBackground(page);
+  await showTool(page, 'Frame');
+  const black = async () => (await stagePixels(page)).count(([r, g, b]) => r + g + b === 0);
+  await radio(page, 'Black').hover();
+  await expect.poll(black).toBeGreaterThan(20_000);
+  await expect(radio(page, 'White')).toBeChecked();
+  await page.getByRole('tab', { name: 'Frame' }).hover();
+  await expect.poll(black).toBeLessThan(1000);
+
+  await button(page, 'All marketplaces').click();
+  await radio(page, 'Vinted').click();
+  await expect(radio(page, 'Vinted')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('p');
+  await expect(page.getByTestId('preset-depop-square')).toBeChecked();
+  await expect(radio(page, 'Depop')).toBeInViewport({ ratio: 1 });
+});

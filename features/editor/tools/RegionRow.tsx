@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Label, Touchable } from '@/components';
+import { IconButton, Label, Touchable } from '@/components';
 import { radii, space } from '@/constants';
 import { useApp } from '@/context/AppContext';
 import { changeItem, removeItem } from '@/domain/items';
@@ -13,7 +13,7 @@ interface Props {
   selected: boolean;
 }
 
-export function RegionRow({ region: { id, enabled, source }, name, selected }: Props) {
+export function RegionRow({ region: { id, enabled }, name, selected }: Props) {
   const { t } = useTranslation();
   const { editor } = useApp();
   const item = { kind: 'blurRegions', id } as const;
@@ -23,13 +23,21 @@ export function RegionRow({ region: { id, enabled, source }, name, selected }: P
       testID="blur-region"
       style={[optionStyles.card, styles.row, selected && optionStyles.chosen]}
     >
+      <IconButton
+        role="switch"
+        selected={enabled}
+        icon={enabled ? 'check-square' : 'square'}
+        size={22}
+        tone={enabled ? 'sage' : 'quiet'}
+        label={t('editor.blur.toggle', { name })}
+        onPress={() => editor.edit(changeItem(item, { enabled: !enabled }))}
+      />
       <Touchable
         role="radio"
         selected={selected}
         onPress={() => editor.select(selected ? null : item)}
         style={styles.name}
       >
-        <Icon name={source === 'auto' ? 'credit-card' : 'square'} size={18} tone="sage" />
         <Label
           variant="subtitle"
           weight="medium"
@@ -39,15 +47,6 @@ export function RegionRow({ region: { id, enabled, source }, name, selected }: P
           {name}
         </Label>
       </Touchable>
-      <IconButton
-        role="switch"
-        selected={enabled}
-        icon={enabled ? 'toggle-right' : 'toggle-left'}
-        size={30}
-        tone={enabled ? 'sage' : 'quiet'}
-        label={t('editor.blur.toggle', { name })}
-        onPress={() => editor.edit(changeItem(item, { enabled: !enabled }))}
-      />
       <IconButton
         icon="trash-2"
         label={t('editor.blur.delete', { name })}
@@ -63,8 +62,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.xs,
     borderRadius: radii.badge,
   },
   text: { flex: 1 },

@@ -4,7 +4,7 @@ import { useApp } from '@/context/AppContext';
 import { setFields } from '@/domain/edits';
 import { RANGES } from '@/domain/limits';
 import { segmentationState } from '@/domain/project';
-import { needsSmallModel } from '@/domain/subject';
+import { describeRemovalFailure } from '../describeRemovalFailure';
 import { ObjectPicker } from './ObjectPicker';
 import { Panel, type PanelProps } from './Panel';
 import { TouchUp } from './TouchUp';
@@ -16,7 +16,6 @@ export function SubjectPanel({ project }: PanelProps) {
   const { slider } = useEditProps();
   const { composition, removal } = project;
   const state = segmentationState(project);
-  const failure = removal.failure ?? 'crashed';
 
   return (
     <Panel>
@@ -29,7 +28,7 @@ export function SubjectPanel({ project }: PanelProps) {
       {state === 'failed' && (
         <Notice
           tone="warning"
-          message={t(`editor.subject.failure.${needsSmallModel(project) ? 'smallModel' : failure}`)}
+          message={describeRemovalFailure(project, t)}
           action={{ label: t('common.retry'), onPress: () => queue.retry(project.id) }}
         />
       )}
