@@ -10,8 +10,12 @@ function requireWebGl(): void {
   context.getExtension('WEBGL_lose_context')?.loseContext();
 }
 
-registerApp(async () => {
+const launcher = registerApp(async () => {
   requireWebGl();
   const [services] = await Promise.all([openServices(), loadSkia('/canvaskit.wasm')]);
   return services;
 });
+
+if (new URLSearchParams(window.location.search).has('measure')) {
+  void import('@/app/automation.web').then((module) => module.exposeWhenLaunched(launcher));
+}

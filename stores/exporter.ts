@@ -65,6 +65,7 @@ export function createExporter({ renderer }: Services, ledger: Ledger, catalog: 
   }
 
   return {
+    settled,
     make,
 
     /** The best JPEG quality, in steps of five, whose file fits; null if none does. */
