@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Segmented, showToast, SliderRow } from '@/components';
+import { FORMAT_OPTIONS } from '@/config/formats';
 import { space } from '@/constants';
 import { RuleHints } from '@/context/RuleHints';
 import { useExportChoices } from '@/context/useExportChoices';
 import { RANGES } from '@/domain/limits';
 import { segmentationState, TRANSPARENT, type Project } from '@/domain/project';
-import { FORMATS } from '@/domain/settings';
 import { useCommands, useShortcutText } from '@/hooks';
 import { describeFailure, formatNumber } from '@/i18n';
 import { DeliveryFailure } from './DeliveryFailure';
@@ -14,7 +14,6 @@ import { FileSummary } from './FileSummary';
 import { useDelivery } from './useDelivery';
 import { useExportFile } from './useExportFile';
 
-const FORMAT_NAMES = { jpeg: 'JPEG', png: 'PNG', webp: 'WebP' };
 const VISIBLE_ENLARGEMENT = 2;
 
 export function ExportSheet({ project, close }: { project: Project; close(): void }) {
@@ -41,7 +40,7 @@ export function ExportSheet({ project, close }: { project: Project; close(): voi
       <FileSummary project={project} making={making} fitting={fitting} />
       <Segmented
         label={t('export.format')}
-        options={FORMATS.map((value) => ({ value, label: FORMAT_NAMES[value] }))}
+        options={FORMAT_OPTIONS}
         value={choices.format}
         disabled={fitting}
         onChange={(format) => {

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Label, Segmented, SliderRow } from '@/components';
+import { FORMAT_OPTIONS } from '@/config/formats';
 import { space } from '@/constants';
 import { useApp } from '@/context/AppContext';
 import { showFailure } from '@/context/showFailure';
 import { RANGES } from '@/domain/limits';
-import { FORMATS, type Format } from '@/domain/settings';
-
-const FORMAT_NAMES: Record<Format, string> = { jpeg: 'JPEG', png: 'PNG', webp: 'WebP' };
 
 export function ExportDefaults() {
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export function ExportDefaults() {
         </Label>
         <Segmented
           label={t('settings.format')}
-          options={FORMATS.map((value) => ({ value, label: FORMAT_NAMES[value] }))}
+          options={FORMAT_OPTIONS}
           value={defaultFormat}
           onChange={(value) => settings.change({ defaultFormat: value }).catch(showFailure)}
         />
