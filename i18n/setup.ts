@@ -1,18 +1,20 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './locales/en';
+import { translations } from './locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof translations.en };
   }
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: Object.fromEntries(
+    Object.entries(translations).map(([language, translation]) => [language, { translation }]),
+  ),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
