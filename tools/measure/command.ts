@@ -38,8 +38,8 @@ export function oneOf<Name extends string>(
 
 /** A path inside the photo folder, which must be there. */
 export function inPhotos(...names: string[]): string {
-  const { PHOTOS } = process.env;
-  const path = join(PHOTOS ? callersPath(PHOTOS) : resolve('../shared/photos'), ...names);
+  const folder = process.env.PHOTOS;
+  const path = join(folder ? callersPath(folder) : resolve('../shared/photos'), ...names);
   if (existsSync(path)) return path;
   throw new UsageError(
     `${path} is missing. Set PHOTOS to a folder laid out as docs/measurements.md describes.`,
