@@ -15,6 +15,8 @@ interface Props {
   onPreview?(colour: Colour | null): void;
 }
 
+const FULL_HEX_DIGITS = 6;
+
 const opaque = (hex: string): Colour => hex.slice(0, 7).toUpperCase();
 
 export function ColourMixer({ value, onChange, onPreview }: Props) {
@@ -52,6 +54,7 @@ export function ColourMixer({ value, onChange, onPreview }: Props) {
         value={value}
         format={String}
         read={readColour}
+        mayGrow={(text) => text.length < FULL_HEX_DIGITS}
         onChange={onChange}
         autoCapitalize="characters"
         autoCorrect={false}

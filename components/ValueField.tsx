@@ -12,6 +12,8 @@ interface Props<Value> extends Omit<
   read(text: string): Reading<Value>;
   /** Each keystroke that leaves a valid value. */
   onChange(value: Value): void;
+  /** A valid text that may be the start of another. It is sent when the field is left. */
+  mayGrow?(text: string): boolean;
   /** The field was left, by Enter, Esc or a tap elsewhere. */
   onDone?(): void;
 }
@@ -22,6 +24,7 @@ export function ValueField<Value>({
   format,
   read,
   onChange,
+  mayGrow,
   onDone,
   ...rest
 }: Props<Value>) {
@@ -35,11 +38,14 @@ export function ValueField<Value>({
 
   function type(text: string) {
     const reading = read(text);
-    setTyped({ text, sent: reading.problem ? value : reading.value });
-    if (!reading.problem) onChange(reading.value);
+    const ready = !reading.problem && !mayGrow?.(text);
+    setTyped({ text, sent: ready ? reading.value : value });
+    if (ready) onChange(reading.value);
   }
 
   function leave() {
+    const waiting = typed && mayGrow?.(typed.text) ? read(typed.text) : null;
+    if (waiting && !waiting.problem) onChange(waiting.value);
     if (!problem) setTyped(null);
     onDone?.();
   }

@@ -15,10 +15,14 @@ function findOpeners(): HTMLElement[] {
 
 function wrapTab(event: KeyboardEvent, overlay: HTMLElement) {
   if (event.key !== 'Tab') return;
-  const stops = [...overlay.querySelectorAll<HTMLElement>(TABBABLE)];
+  // A toast lies above every overlay, so its action joins the round.
+  const stops = [
+    ...overlay.querySelectorAll<HTMLElement>(TABBABLE),
+    ...document.querySelectorAll<HTMLElement>('#toast-action'),
+  ];
   if (event.shiftKey) stops.reverse();
   const from = document.activeElement;
-  const inside = from !== overlay && overlay.contains(from);
+  const inside = (from !== overlay && overlay.contains(from)) || from?.id === 'toast-action';
   if (inside && from !== stops.at(-1)) return;
   event.preventDefault();
   stops[0]?.focus();

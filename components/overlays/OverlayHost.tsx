@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants';
+import { CommandScope, useCommandLayers } from '@/hooks/commandLayers';
 import { Inert } from './Inert';
 import { OverlayFrame } from './OverlayFrame';
 import { useOverlays } from './stack';
@@ -18,6 +19,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const stack = useOverlays();
   const toast = useToast();
   const tooltip = useShownTooltip();
+  const topScope = useCommandLayers((state) => state.topScope);
   const insets = useSafeAreaInsets();
   const top = stack.at(-1);
   // At the bottom it would cover a sheet's buttons.
@@ -42,7 +44,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       ))}
       <View style={[styles.toasts, toastPlace]}>
         <View role="status" style={styles.toast}>
-          {toast && <ToastView toast={toast} />}
+          <CommandScope value={topScope}>{toast && <ToastView toast={toast} />}</CommandScope>
         </View>
       </View>
       {tooltip && <TooltipView key={tooltip.text} {...tooltip} />}

@@ -43,7 +43,10 @@ export function ToastView({ toast }: { toast: Toast }) {
       </Label>
       {action && (
         <Touchable
+          id="toast-action"
           onFill
+          onFocus={() => setHeld(true)}
+          onBlur={() => setHeld(false)}
           onHoverChange={setHeld}
           onPress={() => {
             hideToast();

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable } from '@/components';
@@ -8,6 +8,7 @@ import { palette, radii, shadows, space } from '@/constants';
 import { useWideLayout } from '@/hooks';
 
 const SWIPE = 16;
+const SHEET_HEIGHT = 340;
 
 /**
  * A column beside the canvas, or a sheet under it. It is one view in both, so that a turn of the
@@ -17,6 +18,7 @@ export function ToolDock({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const wide = useWideLayout();
   const { bottom } = useSafeAreaInsets();
+  const height = Math.min(SHEET_HEIGHT, useWindowDimensions().height / 2);
   const [raised, setRaised] = useState(false);
   const swipe = usePanGesture({
     disableReanimated: true,
@@ -29,7 +31,7 @@ export function ToolDock({ children }: { children: ReactNode }) {
       testID="tool-panel"
       style={[
         styles.dock,
-        wide ? styles.column : [styles.sheet, raised && styles.raised],
+        wide ? styles.column : [styles.sheet, { height }, raised && styles.raised],
         { paddingBottom: bottom },
       ]}
     >
@@ -63,7 +65,6 @@ const styles = StyleSheet.create({
   },
   sheet: {
     // The canvas gives way first when the keyboard takes half the screen.
-    height: 340,
     maxHeight: '72%',
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   tiled: { minWidth: '25%' },
-  inRow: { flexGrow: 1, minWidth: 60 },
+  inRow: { flexGrow: 1 },
   disc: {
     width: 36,
     height: 36,

@@ -6,18 +6,20 @@ import { canvasToStage } from '@/domain/viewport';
 import type { Marks } from '@/render/stage/paintMarks';
 import type { EditorState } from '@/stores/editor';
 import { brushInUse, brushWidth } from './brush';
+import { outlinedShapes } from './handles';
 import type { Shown, StageState } from './stageStore';
 
 export function marksFor(
-  { scene, projection, shapes }: Shown,
+  shown: Shown,
   { hover, guides, pointer }: StageState,
   editing: EditorState,
   project: Project,
 ): Marks {
+  const { scene, projection } = shown;
   const onStage = (point: Point): Point => canvasToStage(projection, point);
   const { placement, size } = scene;
 
-  const outlines = shapes.flatMap(({ item, points }) => {
+  const outlines = outlinedShapes(shown).flatMap(({ item, points }) => {
     const strong = sameItem(item, editing.selection);
     const handles = strong || sameItem(item, hover?.item ?? null);
     // A blur over removed background is invisible, so its tool always outlines it.

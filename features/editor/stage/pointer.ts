@@ -6,11 +6,14 @@ import { stageToCanvas } from '@/domain/viewport';
 import { useShiftKey } from '@/hooks';
 import type { App } from '@/stores/app';
 import { dragActionFor, type DragAction } from './dragActions';
+import { outlinedShapes } from './handles';
 import type { Shown, StageStore } from './stageStore';
 
 /** In stage points. */
 const REACH = { finger: 22, mouse: 10, snap: 6, slop: 3 };
 const HOLD_MS = 250;
+/** A key can change these under the hand. The drag is then dropped, as it began on something else. */
+const GROUND = ['projectId', 'tool', 'mode', 'history'] as const;
 
 interface Press {
   shown: Shown;
@@ -19,6 +22,7 @@ interface Press {
   at: Point;
   moved: boolean;
   edit: Edit | null;
+  unwatch(): void;
   holdTimer?: ReturnType<typeof setTimeout>;
 }
 
@@ -32,19 +36,21 @@ export function createStagePointer({ editor, services }: App, stage: StageStore)
     const { shown } = stage.getState();
     const { mode, selection } = editor.store.getState();
     if (!shown || mode !== 'select') return null;
-    const { projection, shapes } = shown;
+    const [{ projection }, shapes] = [shown, outlinedShapes(shown)];
     return hitTest(shapes, stageToCanvas(projection, point), reach / projection.scale, selection);
   }
 
   function follow(): void {
     if (!press?.action || !(press.moved || press.action.immediate)) return;
     const { scene, projection } = press.shown;
+    // The view may have been zoomed since the press.
+    const current = stage.getState().shown?.projection ?? projection;
     const { edit, guides } = press.action.follow({
       scene,
       from: stageToCanvas(projection, press.from),
-      to: stageToCanvas(projection, press.at),
+      to: stageToCanvas(current, press.at),
       constrained: useShiftKey.getState(),
-      snapReach: REACH.snap / projection.scale,
+      snapReach: REACH.snap / current.scale,
     });
     press.edit = edit;
     editor.preview(edit);
@@ -54,6 +60,7 @@ export function createStagePointer({ editor, services }: App, stage: StageStore)
   function end(): void {
     if (!press) return;
     clearTimeout(press.holdTimer);
+    press.unwatch();
     press = null;
     editor.store.setState({ comparing: false, live: null });
     stage.setState({ guides: [], dragging: false, pointer: null });
@@ -78,12 +85,15 @@ export function createStagePointer({ editor, services }: App, stage: StageStore)
       if (!shown) return;
       const grip = gripAt(point, byFinger ? REACH.finger : REACH.mouse);
       const action = dragActionFor(editor.store.getState(), shown, grip, services.newId);
-      press = { shown, action, from: point, at: point, moved: false, edit: null };
       if (grip) editor.select(grip.item);
+      const unwatch = editor.store.subscribe((now, before) => {
+        if (GROUND.some((key) => now[key] !== before[key])) end();
+      });
+      press = { shown, action, from: point, at: point, moved: false, edit: null, unwatch };
       if (!action) {
         press.holdTimer = setTimeout(() => editor.store.setState({ comparing: true }), HOLD_MS);
       }
-      stage.setState({ dragging: action !== null });
+      stage.setState({ dragging: true });
       follow();
     },
 

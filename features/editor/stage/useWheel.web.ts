@@ -5,13 +5,23 @@ import type { StageStore } from './stageStore';
 
 export const STAGE_GETS_WHEEL: boolean = true;
 
-/** Scrolling pans. With Cmd or Ctrl it zooms, which is also how browsers report a trackpad pinch. */
+/** A trackpad's scroll starts with small steps, and a mouse's with a whole notch. */
+const NOTCH = 50;
+const SCROLL_GAP_MS = 200;
+
+/** A trackpad pans and a mouse wheel zooms. So does Cmd or Ctrl, which is how a pinch is reported. */
 export function useWheel(surface: Anchor, stage: StageStore): void {
   useEffect(() => {
     const element = surface.current as unknown as HTMLElement;
+    let [byMouse, lastAt] = [false, -Infinity];
+
     function onWheel(event: WheelEvent): void {
       event.preventDefault();
-      if (!event.ctrlKey && !event.metaKey)
+      if (event.timeStamp - lastAt > SCROLL_GAP_MS) {
+        byMouse = event.deltaX === 0 && Math.abs(event.deltaY) >= NOTCH;
+      }
+      lastAt = event.timeStamp;
+      if (!byMouse && !event.ctrlKey && !event.metaKey)
         return stage.pan({ x: -event.deltaX, y: -event.deltaY });
       const { x, y } = element.getBoundingClientRect();
       // A mouse's notch is ten times a trackpad's step.
