@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radii, space } from '@/constants';
 import { Icon, type IconName } from './Icon';
 import { Label, TONES } from './Label';
+import { Spinner } from './Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const TONE_OF = { filled: 'onFill', outline: 'sage', bare: 'sage', danger: 'danger' } as const;
@@ -35,7 +36,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={TONES[tone]} />
+        <Spinner size={18} color={TONES[tone]} />
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}

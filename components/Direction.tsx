@@ -7,7 +7,9 @@ interface Props extends ViewProps {
 }
 
 export function Direction({ value, style, ...rest }: Props) {
-  const lang = useLanguage();
+  const language = useLanguage();
+  // react-native-web lets a language overrule the direction, so a forced one names none.
+  const lang = value ? undefined : language;
   const ofLanguage = useIsRtl() ? 'rtl' : 'ltr';
   const direction = value ?? ofLanguage;
   if (Platform.OS === 'web') return <View {...rest} {...{ dir: direction, lang }} style={style} />;

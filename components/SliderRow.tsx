@@ -4,25 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { palette, radii, space, TOUCH_TARGET } from '@/constants';
 import { HoverDetector } from '@/hooks/HoverDetector';
 import { trackPointerProps } from '@/hooks/trackPointerProps';
-import { useCommands } from '@/hooks/useCommands';
-import { useFocusedKeys } from '@/hooks/useFocusedKeys';
 import { formatNumber } from '@/i18n';
 import { Direction } from './Direction';
 import { focusRing } from './focusRing';
 import { Label } from './Label';
 import { Tint } from './Tint';
+import { useAdjustable } from './useAdjustable';
 import { useSlide, type SlideOptions } from './useSlide';
-
-const STEPS_BY_KEY: Record<string, number | undefined> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  Home: -Infinity,
-  End: Infinity,
-};
-const SHIFT_FACTOR = 10;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props extends SlideOptions {
   label: string;
@@ -36,18 +24,14 @@ export function SliderRow({ label, unit = '', disabled = false, testID, ...optio
   const { min, max, step } = options.range;
   const slide = useSlide(options);
   const [hovered, setHovered] = useState(false);
-  const [focused, setFocused] = useState(false);
-  const valueText = `${formatNumber(slide.shown)}${unit.replace(/^[a-z]/i, ' $&')}`;
+  const valueText = `${formatNumber(slide.shown)}${unit.replace(/^\p{L}/u, ' $&')}`;
 
-  useCommands({ cancel: { run: slide.cancel } }, { active: slide.sliding });
-
-  const keys = useFocusedKeys(({ key, phase, shift, command }) => {
-    const steps = STEPS_BY_KEY[key];
-    if (!steps || command) return;
-    if (phase === 'down') slide.moveBy(shift ? steps * SHIFT_FACTOR : steps);
-    else slide.end();
-    return 'used';
-  }, disabled);
+  const { focused, props } = useAdjustable(slide, {
+    label,
+    valueText,
+    range: options.range,
+    disabled,
+  });
 
   const pointer = disabled
     ? {}
@@ -69,33 +53,7 @@ export function SliderRow({ label, unit = '', disabled = false, testID, ...optio
         <HoverDetector onChange={setHovered}>
           <View
             {...pointer}
-            accessible
-            accessibilityRole="adjustable"
-            aria-label={label}
-            aria-disabled={disabled}
-            // Phones take whole numbers only here, and speak the text.
-            {...(Platform.OS === 'web' && {
-              'aria-valuemin': min,
-              'aria-valuemax': max,
-              'aria-valuenow': slide.shown,
-            })}
-            aria-valuetext={valueText}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) => {
-              if (disabled) return;
-              slide.moveBy(nativeEvent.actionName === 'increment' ? 1 : -1);
-              slide.end();
-            }}
-            tabIndex={disabled ? -1 : 0}
-            onFocus={() => {
-              keys.onFocus();
-              setFocused(true);
-            }}
-            onBlur={() => {
-              keys.onBlur();
-              setFocused(false);
-              slide.end();
-            }}
+            {...props}
             testID={testID}
             style={[styles.track, pointer.style, focused && focusRing]}
           >

@@ -26,3 +26,4 @@ export { openSheet } from './overlays/openSheet';
 export { OverlayHost } from './overlays/OverlayHost';
 export { useOverlayOpen } from './overlays/stack';
 export { showToast } from './overlays/toast';
+export { Spinner } from './Spinner';

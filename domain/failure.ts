@@ -17,6 +17,7 @@ export type FailureCode =
   | 'cameraUnavailable'
   | 'photosDenied'
   | 'formatRefused'
+  | 'notCutOut'
   | 'outOfMemory'
   | 'unexpected';
 

@@ -42,7 +42,7 @@ export function createExporter({ renderer }: Services, ledger: Ledger, catalog: 
     const project = await settled(id);
     // The seller expected a cut-out. Asking again, with the failure on screen, gives the whole photo.
     if (awaitsMask(asked) && segmentationState(project) === 'failed') {
-      throw new Failure(project.removal.failure === 'storageFull' ? 'storageFull' : 'unexpected');
+      throw new Failure(project.removal.failure === 'storageFull' ? 'storageFull' : 'notCutOut');
     }
     const { source, composition } = project;
     const { presets } = catalog.store.getState();

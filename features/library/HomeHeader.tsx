@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { IconButton, Label } from '@/components';
+import { IconButton, Label, Spinner } from '@/components';
 import { palette, radii, shadows, space } from '@/constants';
 import { useApp } from '@/context/AppContext';
 
@@ -23,7 +23,7 @@ export function HomeHeader() {
             {t('library.title')}
           </Label>
           <View aria-live="polite" style={styles.status}>
-            {waiting > 0 && <ActivityIndicator aria-hidden size={16} color={palette.sage} />}
+            {waiting > 0 && <Spinner size={16} color={palette.sage} />}
             <Label variant="subtitle" tone="quiet" style={styles.words}>
               {waiting > 0 ? t('library.importing', { count: waiting }) : count}
             </Label>

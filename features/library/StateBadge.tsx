@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon, Label } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Label, Spinner } from '@/components';
 import { palette, radii, shadows, space } from '@/constants';
 import type { SegmentationState } from '@/domain/project';
 
@@ -10,7 +10,7 @@ export function StateBadge({ state }: { state: SegmentationState }) {
   return (
     <View testID="tile-badge" style={[styles.badge, state === 'failed' && styles.failed]}>
       {state === 'running' ? (
-        <ActivityIndicator aria-hidden size={14} color={palette.sage} />
+        <Spinner size={14} color={palette.sage} />
       ) : (
         <Icon name={state === 'failed' ? 'alert-triangle' : 'clock'} size={14} />
       )}

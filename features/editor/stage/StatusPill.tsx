@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button, Label } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Label, Spinner } from '@/components';
 import { palette, radii, shadows, space, TOUCH_TARGET } from '@/constants';
 import { useApp } from '@/context/AppContext';
 import { useEditor, useOpenProject } from '@/context/useEditor';
@@ -26,7 +26,7 @@ export function StatusPill() {
   const message = failed ? describeRemovalFailure(project, t) : t('stage.removing');
   return (
     <View style={styles.pill}>
-      {working && !comparing && <ActivityIndicator aria-hidden size={16} color={palette.sage} />}
+      {working && !comparing && <Spinner size={16} color={palette.sage} />}
       <Label variant="control" role="status" style={styles.message}>
         {comparing ? t('stage.original') : message}
       </Label>

@@ -4,22 +4,13 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Direction } from '@/components';
 import { focusRing } from '@/components/focusRing';
 import { Tint } from '@/components/Tint';
+import { useAdjustable } from '@/components/useAdjustable';
 import { useSlide, type SlideOptions } from '@/components/useSlide';
 import { palette, radii, space } from '@/constants';
-import { HoverDetector, useCommands, useFocusedKeys } from '@/hooks';
+import { HoverDetector } from '@/hooks';
 import { formatNumber } from '@/i18n';
 import { DialScale, POINTS_PER_DEGREE } from './DialScale';
 
-const STEPS_BY_KEY: Record<string, number | undefined> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  Home: -Infinity,
-  End: Infinity,
-};
-const SHIFT_FACTOR = 10;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // React Native's types know only the cursors that iOS has.
 const CURSOR = Platform.select<object>({ web: { cursor: 'ew-resize' } });
 
@@ -27,7 +18,6 @@ const CURSOR = Platform.select<object>({ web: { cursor: 'ew-resize' } });
 export function Dial({ label, ...options }: SlideOptions & { label: string }) {
   const slide = useSlide(options);
   const [hovered, setHovered] = useState(false);
-  const [focused, setFocused] = useState(false);
   const grabbedAt = useRef(0);
 
   const pan = usePanGesture({
@@ -43,48 +33,16 @@ export function Dial({ label, ...options }: SlideOptions & { label: string }) {
     onDeactivate: ({ canceled }) => (canceled ? slide.cancel() : slide.end()),
   });
 
-  useCommands({ cancel: { run: slide.cancel } }, { active: slide.sliding });
-
-  const keys = useFocusedKeys(({ key, phase, shift, command }) => {
-    const steps = STEPS_BY_KEY[key];
-    if (!steps || command) return;
-    if (phase === 'down') slide.moveBy(shift ? steps * SHIFT_FACTOR : steps);
-    else slide.end();
-    return 'used';
+  const { focused, props } = useAdjustable(slide, {
+    label,
+    valueText: `${formatNumber(slide.shown)}°`,
+    range: options.range,
   });
 
   return (
     <Direction value="ltr">
       <HoverDetector onChange={setHovered}>
-        <View
-          testID="rotation-dial"
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={label}
-          // Phones take whole numbers only here, and speak the text.
-          {...(Platform.OS === 'web' && {
-            'aria-valuemin': options.range.min,
-            'aria-valuemax': options.range.max,
-            'aria-valuenow': slide.shown,
-          })}
-          aria-valuetext={`${formatNumber(slide.shown)}°`}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => {
-            slide.moveBy(nativeEvent.actionName === 'increment' ? 1 : -1);
-            slide.end();
-          }}
-          tabIndex={0}
-          onFocus={() => {
-            keys.onFocus();
-            setFocused(true);
-          }}
-          onBlur={() => {
-            keys.onBlur();
-            setFocused(false);
-            slide.end();
-          }}
-          style={[styles.dial, focused && focusRing]}
-        >
+        <View testID="rotation-dial" {...props} style={[styles.dial, focused && focusRing]}>
           <Tint hovered={hovered} pressed={slide.sliding} radius={radii.card} />
           <GestureDetector gesture={pan} touchAction="pan-y">
             <View aria-hidden style={[styles.window, CURSOR]}>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Spinner } from '@/components';
 import { DropHighlight } from '@/components/DropHighlight';
 import { palette, radii, space, TOUCH_TARGET } from '@/constants';
 import { useApp } from '@/context/AppContext';
@@ -32,8 +32,9 @@ export function WatermarkPanel({ project }: PanelProps) {
               {watermark && !logo.importing ? (
                 <StoredImage path={watermark.logoPath} style={styles.logo} />
               ) : (
-                <ActivityIndicator
-                  aria-label={t('editor.watermark.importing')}
+                <Spinner
+                  size={20}
+                  label={t('editor.watermark.importing')}
                   color={palette.sageDeep}
                 />
               )}
