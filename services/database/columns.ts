@@ -2,6 +2,9 @@
 import { z } from 'zod';
 import type { Range } from '@/domain/limits';
 
+// Or Zod tries `new Function` at its first schema, which breaches the content security policy.
+z.config({ jitless: true });
+
 export const key = z.string().min(1);
 export const instant = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
 export const colour = z.string().regex(/^#([\da-f]{6}|0{8})$/i);
