@@ -1,7 +1,11 @@
 // The origin-private file system, which the page and its workers share.
+import pLimit from 'p-limit';
 import { Failure } from '@/domain/failure';
 import type { FileStore } from '@/domain/ports';
 import { objectUrl } from './objectUrl';
+
+// A folder refuses to be removed while a file in it is being written, as a thumbnail may be.
+const inTurn = pLimit(1);
 
 const isNamed = (error: unknown, ...names: string[]) =>
   error instanceof DOMException && names.includes(error.name);
@@ -45,7 +49,7 @@ export const files: FileStore = {
 
   async write(path, bytes) {
     try {
-      await replaceContent(path, bytes);
+      await inTurn(replaceContent, path, bytes);
     } catch (error) {
       throw isNamed(error, 'QuotaExceededError') ? new Failure('storageFull', error) : error;
     }
@@ -54,7 +58,7 @@ export const files: FileStore = {
   async remove(path) {
     try {
       const { folder, name } = await locate(path);
-      await folder.removeEntry(name, { recursive: true });
+      await inTurn(() => folder.removeEntry(name, { recursive: true }));
     } catch (error) {
       if (!isAbsent(error)) throw error;
     }
