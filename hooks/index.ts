@@ -5,7 +5,6 @@ export { HoverDetector } from './HoverDetector';
 export { useAppFonts } from './useAppFonts';
 export { useCommand } from './useCommand';
 export { useCommands } from './useCommands';
-export { useFocusedKeys } from './useFocusedKeys';
 export { useIsRtl } from './useIsRtl';
 export { useIsTyping } from './useIsTyping';
 export { useShiftKey } from './useShiftKey';

@@ -11,8 +11,6 @@ interface RemovalState {
   rough: { projectId: string; mask: Mask } | null;
 }
 
-export type RemovalQueue = ReturnType<typeof createRemovalQueue>;
-
 /** Cuts out one pending project at a time. It follows the ledger, so undo and delete need no call. */
 export function createRemovalQueue(
   { segmenter, files, projects: rows, newId }: Services,
