@@ -1,5 +1,6 @@
 import { useEffect, useId, useRef, useState, type ComponentRef, type RefObject } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -14,6 +15,8 @@ import { reportTyping } from '@/hooks/useIsTyping';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { fieldRing } from './focusRing';
 import { Label } from './Label';
+
+const IN_BROWSER = Platform.OS === 'web';
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
 
@@ -32,6 +35,7 @@ export function TextField({
   onEscape,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ref,
   style,
   ...rest
@@ -68,7 +72,11 @@ export function TextField({
           placeholderTextColor={palette.quiet}
           disableFullscreenUI
           {...rest}
+          selectTextOnFocus={selectTextOnFocus && !IN_BROWSER}
           onFocus={(event) => {
+            // react-native-web selects after a timer, by when the first letters may have been typed.
+            if (selectTextOnFocus && IN_BROWSER)
+              (event.target as unknown as HTMLInputElement).select();
             keys.onFocus();
             setFocused(true);
             onFocus?.(event);

@@ -18,7 +18,7 @@ export interface Database {
   write(work: (sql: Driver) => Promise<unknown>): Promise<void>;
 }
 
-/** In a browser the file system's own error comes through in place of SQLite's code. */
+/** In a browser the file system's own error may come through in place of SQLite's code. */
 const DISK_FULL = /Error code 13\b|No space available|quota/i;
 
 export function queuedDatabase(driver: Driver): Database {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Worker } from '@playwright/test';
 import { projectPaths } from './privacySupport';
 import { button, expect, importPhoto, openApp, test, tiles, waitForCutout } from './support';
 import { isRed, keepBackground, oneBall, pickPreset, stagePixels } from './toolsSupport';
@@ -15,16 +15,16 @@ async function fillDisk(page: Page) {
 }
 
 /** SQLite writes within space that it already holds, out of the quota's reach. */
-async function refuseDatabaseWrites(page: Page, refused: boolean) {
-  // The database opens at launch, so its worker is the first.
-  await page.workers()[0].evaluate((full) => {
-    const handle = Reflect.get(self, 'FileSystemSyncAccessHandle').prototype;
-    handle.realWrite ??= handle.write;
-    const refuse = () => {
-      throw new DOMException('No space available for this operation', 'QuotaExceededError');
-    };
-    handle.write = full ? refuse : handle.realWrite;
-  }, refused);
+async function refuseDatabaseWrites(workers: Worker[], refused: boolean) {
+  for (const worker of workers)
+    await worker.evaluate((full) => {
+      const handle = Reflect.get(self, 'FileSystemSyncAccessHandle').prototype;
+      handle.realWrite ??= handle.write;
+      const refuse = () => {
+        throw new DOMException('No space available for this operation', 'QuotaExceededError');
+      };
+      handle.write = full ? refuse : handle.realWrite;
+    }, refused);
 }
 
 test('a reload during removal shows a failure, and Retry finishes it', async ({ page }) => {
@@ -65,16 +65,17 @@ test('on a full disk an import says so, leaves nothing, and works later', async 
   await expectBall(page);
 });
 
-test.fixme('on a full disk an edit is reported, and is saved once there is room', async ({
-  page,
-}) => {
+test('on a full disk an edit is reported, and is saved once there is room', async ({ page }) => {
+  await openApp(page);
+  // The database's worker is among those that start with the page.
+  const workers = page.workers();
   await importPhoto(page, await oneBall());
   await keepBackground(page);
-  await refuseDatabaseWrites(page, true);
+  await refuseDatabaseWrites(workers, true);
   await pickPreset(page, 'Poshmark', 'poshmark-portrait');
   await expect(page.getByText('Your changes are not saved yet. Not enough storage')).toBeVisible();
 
-  await refuseDatabaseWrites(page, false);
+  await refuseDatabaseWrites(workers, false);
   await expect(page.getByText('Your changes are saved')).toBeVisible();
   await openApp(page);
   await expect(tiles(page)).toContainText('Poshmark');
