@@ -20,9 +20,11 @@ async function refuseDatabaseWrites(workers: Worker[], refused: boolean) {
     await worker.evaluate((full) => {
       const handle = Reflect.get(self, 'FileSystemSyncAccessHandle').prototype;
       handle.realWrite ??= handle.write;
-      const refuse = () => {
+      // As on a real full disk, a write within a file's present size still succeeds.
+      function refuse(bytes, options) {
+        if (options.at + bytes.byteLength <= this.getSize()) return this.realWrite(bytes, options);
         throw new DOMException('No space available for this operation', 'QuotaExceededError');
-      };
+      }
       handle.write = full ? refuse : handle.realWrite;
     }, refused);
 }

@@ -32,6 +32,8 @@ export const test = base.extend({
   context: async ({ context, baseURL }, run) => {
     const faults: string[] = [];
     context.on('weberror', (error) => faults.push(String(error.error().stack)));
+    // Playwright catches file choosers only while something listens, and starts a moment late.
+    context.on('page', (page) => page.on('filechooser', () => {}));
     context.on('request', (request) => {
       const { protocol, origin } = new URL(request.url());
       if (protocol !== 'data:' && origin !== baseURL) faults.push(`Request to ${request.url()}`);
