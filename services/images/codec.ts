@@ -8,14 +8,15 @@ import {
 } from 'react-native-worklets';
 import { namingFullDisk, writeWhole } from '@/services/files/disk';
 import { newTemporaryFile, removeTemporary } from '@/services/files/temporary';
-import { skiaCopies, type RunWorklet } from './skiaCopies';
+import { type Offload } from '@/render/offload';
+import { skiaCopies } from './skiaCopies';
 import { isHeif, type Codec, type ImageType } from './types';
 
 const PROBE_SIDE = 256;
 
 let runtime: WorkletRuntime | undefined;
 
-const offThread: RunWorklet = (worklet, ...args) =>
+const offThread: Offload = (worklet, ...args) =>
   runOnRuntimeAsync((runtime ??= createWorkletRuntime({ name: 'import' })), worklet, ...args);
 
 async function render(source: string | ImageRef, longSide: number): Promise<ImageRef> {

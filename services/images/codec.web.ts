@@ -6,7 +6,8 @@ import { blobContent } from './blobContent';
 import type { Encode } from './encoder.worker';
 import { isDisplayP3 } from './heifColour';
 import { jpegLayout } from './jpegLayout';
-import { onThisThread, skiaCopies } from './skiaCopies';
+import { inThisThread } from '@/render/offload';
+import { skiaCopies } from './skiaCopies';
 import { isHeif, type Codec, type ImageType } from './types';
 
 const HEIF_HEADER_BYTES = 2 ** 16;
@@ -36,7 +37,7 @@ export const codec: Codec = {
     const reader = blobContent.open(content);
     // Browsers ignore a CMYK profile, which puts colours up to 45 levels off. Skia applies it.
     if (type === 'jpg' && (await jpegLayout(reader)).cmyk) {
-      return skiaCopies(await reader.read(0, reader.size), { longSides, lossless }, onThisThread);
+      return skiaCopies(await reader.read(0, reader.size), { longSides, lossless }, inThisThread);
     }
     const { bitmap, untaggedP3 } = await decode(content as Blob, type);
     if (!bitmap) return null;

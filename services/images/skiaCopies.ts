@@ -1,6 +1,7 @@
 // The functions marked as worklets can run on another runtime, so Skia reaches them as an argument.
 import { Failure } from '@/domain/failure';
 import { limitSize, type Size } from '@/domain/geometry';
+import type { Offload } from '@/render/offload';
 import {
   AlphaType,
   ColorType,
@@ -120,18 +121,11 @@ function makeCopies(skia: SkiaApi, encoded: SkImage, sizes: Size[], lossless: bo
   }
 }
 
-export type RunWorklet = <Args extends unknown[], Result>(
-  worklet: (...args: Args) => Result,
-  ...args: Args
-) => Promise<Result>;
-
-export const onThisThread: RunWorklet = async (worklet, ...args) => worklet(...args);
-
 /** `Codec.convert` for a file that Skia can decode. */
 export async function skiaCopies(
   bytes: Uint8Array,
   { longSides, lossless }: Omit<Conversion, 'type'>,
-  run: RunWorklet,
+  run: Offload,
 ): Promise<EncodedImage[] | null> {
   // This reads only the header; the pixels are decoded where they are first needed.
   const image = decode(Skia, bytes);

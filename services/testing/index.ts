@@ -6,7 +6,8 @@ import { openTables } from '@/services/database';
 import type { Driver } from '@/services/database/database';
 import { imageStore } from '@/services/images';
 import { blobContent } from '@/services/images/blobContent';
-import { onThisThread, skiaCopies } from '@/services/images/skiaCopies';
+import { inThisThread } from '@/render/offload';
+import { skiaCopies } from '@/services/images/skiaCopies';
 import type { Codec } from '@/services/images/types';
 import { settingsStore } from '@/services/settings';
 import { Faults } from './faults';
@@ -35,7 +36,7 @@ const skiaCodec: Codec = {
   ...blobContent,
   hold: async (bytes) => incomingFile(bytes).content,
   convert: async (content, conversion) =>
-    skiaCopies(new Uint8Array(await (content as Blob).arrayBuffer()), conversion, onThisThread),
+    skiaCopies(new Uint8Array(await (content as Blob).arrayBuffer()), conversion, inThisThread),
 };
 
 export async function createTestStorage(given: Partial<Device> = {}): Promise<TestStorage> {

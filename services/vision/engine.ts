@@ -5,6 +5,7 @@ import { hasSubject } from '@/domain/mask/subject';
 import { toMask, toTensor } from '@/domain/mask/tensor';
 import { findWords } from '@/domain/plates/words';
 import type { Mask } from '@/domain/ports';
+import type { Offload } from '@/render/offload';
 import { Skia } from '@/render/skia';
 import { cutoutsOfCoverage, cutoutsOfPredictions, type Predictions } from './cutouts';
 import { framePhoto, type Frame } from './skiaPixels';
@@ -15,14 +16,6 @@ export interface ModelRunner {
   preload(models: Model[]): Promise<void>;
   run(model: Model, tensor: Float32Array<ArrayBuffer>): Promise<Float32Array>;
 }
-
-/** Calls a worklet where it cannot hold up the interface. */
-export type Offload = <Args extends unknown[], Result>(
-  worklet: (...args: Args) => Result,
-  ...args: Args
-) => Promise<Result>;
-
-export const inThisThread: Offload = async (worklet, ...args) => worklet(...args);
 
 /** The pipeline's slow steps. They take and give plain data, so a worker can stand behind them. */
 export function createEngine(models: ModelList, runner: ModelRunner, offload: Offload) {

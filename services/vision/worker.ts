@@ -3,7 +3,8 @@ import { expose } from 'comlink';
 import { MODELS } from '@/config/models';
 import { loadSkia } from '@/render/skia';
 import { absolute } from '@/services/workers/absolute';
-import { createEngine, inThisThread } from './engine';
+import { inThisThread } from '@/render/offload';
+import { createEngine } from './engine';
 import { createLiteRtRunner } from './liteRtRunner';
 
 async function startLiteRt(): Promise<void> {

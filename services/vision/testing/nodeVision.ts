@@ -5,7 +5,8 @@ import type * as LiteRt from '@litertjs/core';
 import { ModuleKind, ScriptTarget, transpile } from 'typescript';
 import { MODELS, type Model, type ModelList } from '@/config/models';
 import type { FileStore } from '@/domain/ports';
-import { createEngine, inThisThread, type ModelRunner } from '../engine';
+import { inThisThread } from '@/render/offload';
+import { createEngine, type ModelRunner } from '../engine';
 import { createLiteRtRunner } from '../liteRtRunner';
 import { createPipeline, type Vision } from '../pipeline';
 
