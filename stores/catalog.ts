@@ -42,9 +42,14 @@ export function createCatalog(
     return presets.projectIdsUsing(presetId);
   }
 
-  async function dropThumbnails(projectIds: readonly string[]): Promise<void> {
-    for (const id of projectIds) {
-      await ledger.load(id).catch(() => null);
+  /** No storage work follows the list's change, so a form closes as its row appears. */
+  async function changePreset(presetId: string, write: () => Promise<void>): Promise<void> {
+    assertCustom(presetId);
+    const affected = await projectsUsing(presetId);
+    for (const id of affected) await ledger.load(id).catch(() => null);
+    await write();
+    await refresh();
+    for (const id of affected) {
       ledger.update(id, (project) => ({ ...project, thumbnailPath: null }));
     }
   }
@@ -62,26 +67,21 @@ export function createCatalog(
 
     /** Without an id it is a new preset. Resolves to the id. */
     async savePreset(fields: Omit<Preset, 'id' | 'builtIn'>, id = newId()): Promise<string> {
-      assertCustom(id);
-      await presets.save({ ...fields, id, builtIn: false });
-      await refresh();
-      await dropThumbnails(await projectsUsing(id));
+      await changePreset(id, () => presets.save({ ...fields, id, builtIn: false }));
       return id;
     },
 
-    async removePreset(id: string): Promise<void> {
-      assertCustom(id);
-      const affected = await projectsUsing(id);
-      await ledger.rewrite(
-        () => presets.remove(id),
-        (project) => {
-          const composition = forgetPreset(id)(project.composition);
-          return composition === project.composition ? project : { ...project, composition };
-        },
-      );
-      editor.amendHistory(forgetPreset(id));
-      await refresh();
-      await dropThumbnails(affected);
+    removePreset(id: string): Promise<void> {
+      return changePreset(id, async () => {
+        await ledger.rewrite(
+          () => presets.remove(id),
+          (project) => {
+            const composition = forgetPreset(id)(project.composition);
+            return composition === project.composition ? project : { ...project, composition };
+          },
+        );
+        editor.amendHistory(forgetPreset(id));
+      });
     },
 
     addProfile(name: string, { frame, presetId, watermark }: Composition): Promise<void> {

@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/shallow';
 import { askToConfirm, openSheet } from '@/components';
+import { showFailure } from '@/context/showFailure';
 import type { Preset } from '@/domain/project';
 import { i18n } from '@/i18n';
 import type { App } from '@/stores/app';
-import { draftOf } from './presetDraft';
+import { draftOf, type PresetFields } from './presetDraft';
 import { PresetForm } from './PresetForm';
 
 const askToDiscard = () =>
@@ -19,6 +20,14 @@ export async function editPreset({ catalog, services }: App, preset?: Preset): P
   const id = preset?.id ?? services.newId();
   let stored = draftOf(preset);
   let draft = stored;
+  let saving: Promise<void> | undefined;
+
+  async function save(fields: PresetFields): Promise<void> {
+    const submitted = draft;
+    saving = catalog.savePreset(fields, id).then(() => void (stored = submitted));
+    await saving.finally(() => (saving = undefined));
+  }
+
   do {
     await openSheet({
       id: 'preset-form',
@@ -29,14 +38,12 @@ export async function editPreset({ catalog, services }: App, preset?: Preset): P
           initial={draft}
           onChange={(typed) => (draft = typed)}
           onCancel={close}
-          onSave={async (fields) => {
-            await catalog.savePreset(fields, id);
-            stored = draft;
-            close();
-          }}
+          onSave={(fields) => save(fields).then(close)}
         />
       ),
     });
+    // Closed during a save: its outcome decides whether there is anything to discard.
+    await saving?.catch(showFailure);
   } while (!shallow(draft, stored) && !(await askToDiscard()));
 }
 
