@@ -21,14 +21,16 @@ const opaque = (hex: string): Colour => hex.slice(0, 7).toUpperCase();
 
 export function ColourMixer({ value, onChange, onPreview }: Props) {
   const { t } = useTranslation();
-  const keys = useFocusedKeys(({ key }) => (key.startsWith('Arrow') ? 'platform' : undefined));
+  const { focusProps } = useFocusedKeys(({ key }) =>
+    key.startsWith('Arrow') ? 'platform' : undefined,
+  );
   const dropPreview = useEffectEvent(() => onPreview?.(null));
   useEffect(() => () => dropPreview(), []);
 
   return (
     <View style={styles.stack}>
       {/* The picker lays itself out for the direction that the app was launched in. */}
-      <Direction value={I18nManager.isRTL ? 'rtl' : 'ltr'} {...keys}>
+      <Direction value={I18nManager.isRTL ? 'rtl' : 'ltr'} {...focusProps}>
         <ColorPicker
           value={value}
           thumbSize={28}

@@ -9,8 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { palette, radii, space, TOUCH_TARGET } from '@/constants';
+import type { KeyStroke } from '@/domain/keys';
 import { HoverDetector } from '@/hooks/HoverDetector';
-import { useFocusedKeys } from '@/hooks/useFocusedKeys';
+import { useFocusedKeys, type KeyClaim } from '@/hooks/useFocusedKeys';
 import { reportTyping } from '@/hooks/useIsTyping';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { fieldRing } from './focusRing';
@@ -43,21 +44,28 @@ export function TextField({
   const id = useId();
   const ownRef = useRef<TextFieldHandle>(null);
   const input = ref ?? ownRef;
-  const [focused, setFocused] = useState(false);
   const [hovered, setHovered] = useState(false);
   const { fontFamily, fontSize } = useTextStyle('body');
+
+  function claimEscape({ key, phase }: KeyStroke): KeyClaim {
+    if (key !== 'Escape' || phase !== 'down') return;
+    if (onEscape) onEscape();
+    else input.current?.blur();
+    return 'used';
+  }
+  const { focused, focusProps } = useFocusedKeys(claimEscape, {
+    onBlur,
+    onFocus(event) {
+      // react-native-web selects after a timer, by when the first letters may have been typed.
+      if (selectTextOnFocus && IN_BROWSER) (event.target as unknown as HTMLInputElement).select();
+      onFocus?.(event);
+    },
+  });
 
   useEffect(() => {
     reportTyping(id, focused);
     return () => reportTyping(id, false);
   }, [id, focused]);
-
-  const keys = useFocusedKeys(({ key, phase }) => {
-    if (key !== 'Escape' || phase !== 'down') return;
-    if (onEscape) onEscape();
-    else input.current?.blur();
-    return 'used';
-  });
 
   return (
     <View style={[styles.field, style]}>
@@ -73,19 +81,7 @@ export function TextField({
           disableFullscreenUI
           {...rest}
           selectTextOnFocus={selectTextOnFocus && !IN_BROWSER}
-          onFocus={(event) => {
-            // react-native-web selects after a timer, by when the first letters may have been typed.
-            if (selectTextOnFocus && IN_BROWSER)
-              (event.target as unknown as HTMLInputElement).select();
-            keys.onFocus();
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            keys.onBlur();
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusProps}
           style={[
             styles.input,
             { fontFamily, fontSize },

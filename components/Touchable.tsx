@@ -7,9 +7,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants';
+import type { KeyStroke } from '@/domain/keys';
 import type { Anchor, ViewHandle } from '@/hooks/anchor';
 import { HoverDetector } from '@/hooks/HoverDetector';
-import { useFocusedKeys } from '@/hooks/useFocusedKeys';
+import { useFocusedKeys, type KeyClaim } from '@/hooks/useFocusedKeys';
 import { focusRing } from './focusRing';
 import { useTooltip } from './overlays/tooltip';
 import { Tint } from './Tint';
@@ -73,7 +74,6 @@ export function Touchable({
   const ownRef = useRef<ViewHandle>(null);
   const anchor = ref ?? ownRef;
   const [pointedAt, setPointedAt] = useState(false);
-  const [focused, setFocused] = useState(false);
   const longPressed = useRef(false);
   const hovered = pointedAt && !disabled;
   const hideTooltip = useTooltip(anchor, hovered ? tooltip : undefined, shortcut);
@@ -90,13 +90,14 @@ export function Touchable({
     onPress?.(anchor);
   }
 
-  const keys = useFocusedKeys(({ key, phase, repeat, command }) => {
+  function claimKey({ key, phase, repeat, command }: KeyStroke): KeyClaim {
     if (command || (key !== 'Enter' && key !== ' ')) return;
     if (repeat) return 'used';
     if (key === 'Enter' || role === 'button') return 'platform';
     if (phase === 'down') press();
     return 'used';
-  }, disabled);
+  }
+  const { focused, focusProps } = useFocusedKeys(claimKey, { disabled, onFocus, onBlur });
 
   function onContextMenu(event: { preventDefault(): void }) {
     event.preventDefault();
@@ -128,16 +129,7 @@ export function Touchable({
         onTouchStart={() => (longPressed.current = false)}
         // A browser would turn the lifted finger into a click on what has just opened under it.
         onTouchEnd={(event) => longPressed.current && event.preventDefault()}
-        onFocus={(event) => {
-          keys.onFocus();
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          keys.onBlur();
-          setFocused(false);
-          onBlur?.(event);
-        }}
+        {...focusProps}
         style={({ pressed }) => [
           styles.base,
           styleFor(pressed),

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { Platform, type ViewProps } from 'react-native';
+import type { KeyStroke } from '@/domain/keys';
 import type { Range } from '@/domain/limits';
 import { useCommands } from '@/hooks/useCommands';
-import { useFocusedKeys } from '@/hooks/useFocusedKeys';
+import { useFocusedKeys, type KeyClaim } from '@/hooks/useFocusedKeys';
 import type { useSlide } from './useSlide';
 
 const STEPS_BY_KEY: Record<string, number | undefined> = {
@@ -28,17 +28,16 @@ export function useAdjustable(
   slide: ReturnType<typeof useSlide>,
   { label, valueText, range, disabled = false }: Options,
 ): { focused: boolean; props: ViewProps } {
-  const [focused, setFocused] = useState(false);
-
   useCommands({ cancel: { run: slide.cancel } }, { active: slide.sliding });
 
-  const keys = useFocusedKeys(({ key, phase, shift, command }) => {
+  function claimKey({ key, phase, shift, command }: KeyStroke): KeyClaim {
     const steps = STEPS_BY_KEY[key];
     if (!steps || command) return;
     if (phase === 'down') slide.moveBy(shift ? steps * SHIFT_FACTOR : steps);
     else slide.end();
     return 'used';
-  }, disabled);
+  }
+  const { focused, focusProps } = useFocusedKeys(claimKey, { disabled, onBlur: slide.end });
 
   const props: ViewProps = {
     accessible: true,
@@ -59,15 +58,7 @@ export function useAdjustable(
       slide.end();
     },
     tabIndex: disabled ? -1 : 0,
-    onFocus() {
-      keys.onFocus();
-      setFocused(true);
-    },
-    onBlur() {
-      keys.onBlur();
-      setFocused(false);
-      slide.end();
-    },
+    ...focusProps,
   };
   return { focused, props };
 }

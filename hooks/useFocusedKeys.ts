@@ -1,4 +1,5 @@
-import { use, useEffect, useLayoutEffect, useRef } from 'react';
+import { use, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import type { ViewProps } from 'react-native';
 import type { KeyStroke } from '@/domain/keys';
 import { CommandScope } from './commandLayers';
 
@@ -6,24 +7,27 @@ import { CommandScope } from './commandLayers';
 export type KeyClaim = 'used' | 'platform' | undefined;
 type KeyHandler = (stroke: KeyStroke) => KeyClaim;
 
-let focused: { scope: number; handler: { readonly current: KeyHandler } } | null = null;
+let holder: { scope: number; handler: { readonly current: KeyHandler } } | null = null;
 
 export const offerToFocused = (stroke: KeyStroke, scope: number): KeyClaim =>
-  focused?.scope === scope ? focused.handler.current(stroke) : undefined;
+  holder?.scope === scope ? holder.handler.current(stroke) : undefined;
 
 function forget(handler: object) {
-  if (focused?.handler === handler) focused = null;
+  if (holder?.handler === handler) holder = null;
 }
 
-function remember(control: typeof focused) {
-  focused = control;
+function remember(control: typeof holder) {
+  holder = control;
 }
 
-/** Gives a control the first look at keys while it has the focus. */
+type FocusProps = Pick<ViewProps, 'onFocus' | 'onBlur'>;
+
+/** Gives a control the first look at keys while it has the focus. It must take `focusProps`. */
 export function useFocusedKeys(
   onKey: KeyHandler,
-  disabled = false,
-): { onFocus(): void; onBlur(): void } {
+  { disabled = false, onFocus, onBlur }: FocusProps & { disabled?: boolean } = {},
+): { focused: boolean; focusProps: FocusProps } {
+  const [focused, setFocused] = useState(false);
   const scope = use(CommandScope);
   const handler = useRef(onKey);
   useLayoutEffect(() => {
@@ -31,5 +35,19 @@ export function useFocusedKeys(
   });
   // A control that is removed or disabled loses the focus without a blur event.
   useEffect(() => () => forget(handler), [disabled]);
-  return { onFocus: () => remember({ scope, handler }), onBlur: () => forget(handler) };
+  return {
+    focused,
+    focusProps: {
+      onFocus(event) {
+        remember({ scope, handler });
+        setFocused(true);
+        onFocus?.(event);
+      },
+      onBlur(event) {
+        forget(handler);
+        setFocused(false);
+        onBlur?.(event);
+      },
+    },
+  };
 }

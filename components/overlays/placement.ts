@@ -1,8 +1,6 @@
-import type { Box, Size } from '@/domain/geometry';
+import { clamp, type Box, type Size } from '@/domain/geometry';
 
 const GAP = 6;
-
-const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
 
 /** Under the anchor if it fits there, else above it; always inside the area. */
 export function placeBeside(
