@@ -43,15 +43,16 @@ export function Dial({ label, ...options }: SlideOptions & { label: string }) {
     <Direction value="ltr">
       <HoverDetector onChange={setHovered}>
         <View testID="rotation-dial" {...props} style={[styles.dial, focused && focusRing]}>
-          <Tint hovered={hovered} pressed={slide.sliding} radius={radii.card} />
           <GestureDetector gesture={pan} touchAction="pan-y">
             <View aria-hidden style={[styles.window, CURSOR]}>
               <View style={{ transform: [{ translateX: -slide.shown * POINTS_PER_DEGREE }] }}>
                 <DialScale />
               </View>
+              <View style={styles.fade} />
               <View style={styles.needle} />
             </View>
           </GestureDetector>
+          <Tint hovered={hovered} pressed={slide.sliding} radius={radii.card} />
         </View>
       </HoverDetector>
     </Direction>
@@ -60,7 +61,19 @@ export function Dial({ label, ...options }: SlideOptions & { label: string }) {
 
 const styles = StyleSheet.create({
   dial: { borderRadius: radii.card, backgroundColor: palette.page },
-  window: { alignItems: 'center', overflow: 'hidden', paddingTop: space.md, paddingBottom: 12 },
+  window: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    paddingTop: space.md,
+    paddingBottom: 12,
+  },
+  // The scale fades out at both ends, where a number would be cut in two.
+  fade: {
+    position: 'absolute',
+    inset: 0,
+    boxShadow: `inset 48px 0 16px -16px ${palette.page}, inset -48px 0 16px -16px ${palette.page}`,
+  },
   needle: {
     position: 'absolute',
     top: space.sm,

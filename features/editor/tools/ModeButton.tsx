@@ -1,5 +1,6 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button, type IconName } from '@/components';
+import { space } from '@/constants';
 import { useApp } from '@/context/AppContext';
 import { useEditor } from '@/context/useEditor';
 import type { EditorState } from '@/stores/editor';
@@ -23,7 +24,12 @@ export function ModeButton({ mode, ...rest }: Props) {
       {...(Platform.OS === 'web' ? { 'aria-pressed': on } : { 'aria-selected': on })}
       variant={on ? 'filled' : 'outline'}
       onPress={() => editor.store.setState({ mode: on ? 'select' : mode, selection: null })}
-      style={stretch}
+      style={[stretch, styles.button]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // It stretches anyway, and less padding keeps long labels on one line.
+  button: { paddingHorizontal: space.sm },
+});

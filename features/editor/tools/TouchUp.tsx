@@ -18,26 +18,28 @@ export function TouchUp({ disabled, hasStrokes }: { disabled: boolean; hasStroke
 
   return (
     <View style={styles.stack}>
-      <Line role="group" aria-label={t('editor.subject.touchUp')}>
-        <ModeButton
-          mode="erase"
-          icon="minus-circle"
-          label={t('editor.subject.erase')}
-          disabled={disabled}
-        />
-        <ModeButton
-          mode="restore"
-          icon="plus-circle"
-          label={t('editor.subject.restore')}
-          disabled={disabled}
-        />
+      <View role="group" aria-label={t('editor.subject.touchUp')} style={styles.row}>
+        <Line style={styles.brushes}>
+          <ModeButton
+            mode="erase"
+            icon="minus-circle"
+            label={t('editor.subject.erase')}
+            disabled={disabled}
+          />
+          <ModeButton
+            mode="restore"
+            icon="plus-circle"
+            label={t('editor.subject.restore')}
+            disabled={disabled}
+          />
+        </Line>
         <IconButton
           icon="trash-2"
           label={t('editor.subject.clear')}
           disabled={disabled || !hasStrokes}
           onPress={() => editor.edit(setFields({ strokes: [] }))}
         />
-      </Line>
+      </View>
       {(mode === 'erase' || mode === 'restore') && (
         <>
           <SliderRow
@@ -55,4 +57,6 @@ export function TouchUp({ disabled, hasStrokes }: { disabled: boolean; hasStroke
 
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  brushes: { flex: 1 },
 });
