@@ -1,6 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { addLabel, canvasPoints, drag, nextFrames, openUncut } from './stageSupport';
-import { button, dropFiles, expect, openApp, test } from './support';
+import { addLabel, canvasPoints, drag, openUncut } from './stageSupport';
+import {
+  button,
+  dropFiles,
+  expect,
+  expectToast,
+  nextFrames,
+  openApp,
+  test,
+  tiles,
+} from './support';
 import { magentaLogo, showTool } from './toolsSupport';
 
 for (const viewport of [
@@ -31,9 +40,11 @@ for (const viewport of [
       await button(page, 'Custom colour').click();
       await audit('Frame');
       await button(page, 'Save as profile').click();
+      await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
       await audit('Name dialog');
       await page.keyboard.type('Shop');
       await page.keyboard.press('Enter');
+      await expectToast(page, 'Profile saved');
       await showTool(page, 'Rotate');
       await audit('Rotate');
       await showTool(page, 'Watermark');
@@ -55,12 +66,14 @@ for (const viewport of [
       await audit('Export');
       await leave();
       await page.keyboard.press('?');
+      await expect(page.getByTestId('shortcuts')).toBeVisible();
       await audit('Shortcuts');
       await leave();
 
       await button(page, 'Back').click();
+      await expect(tiles(page).locator('img')).toHaveCount(1);
       await audit('Library');
-      await page.getByTestId('project-tile').click({ button: 'right' });
+      await tiles(page).click({ button: 'right' });
       await audit('Project menu');
       await leave();
       await button(page, 'Settings').click();

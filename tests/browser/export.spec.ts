@@ -2,7 +2,9 @@ import {
   button,
   COFFEE,
   expect,
+  expectToast,
   exportFile,
+  holdRemoval,
   importPhoto,
   test,
   tiles,
@@ -22,7 +24,7 @@ test('the core path: import, cut out, pick a preset, export and reload', async (
   const shownSize = await sheet.getByTestId('export-status').innerText();
 
   const file = await exportFile(page);
-  await expect(page.getByText('Image saved')).toBeVisible();
+  await expectToast(page, 'Image saved');
   expect(file.name).toMatch(/^poshmark-1500x2000-.*\.jpg$/);
   expect(file.metadata).toMatchObject({ format: 'jpeg', width: 1500, height: 2000 });
   expect(file.metadata.exif).toBeUndefined();
@@ -30,6 +32,8 @@ test('the core path: import, cut out, pick a preset, export and reload', async (
   expect(file.at(20, 20)).toEqual([255, 255, 255, 255]);
   expect(isNotWhite(file.at(750, 1000))).toBe(true);
 
+  // Home, beneath the editor, lists what is stored.
+  await expect(tiles(page)).toContainText('Poshmark');
   await page.goto('/');
   await expect(tiles(page)).toContainText('Poshmark');
   await tiles(page).click();
@@ -47,9 +51,13 @@ test('acceptance 2: offline, the background is removed and the state reaches don
     ({ origin }) => origin !== baseURL,
     (route) => route.abort('internetdisconnected'),
   );
+  const release = await holdRemoval(page);
   await importPhoto(page, await oneBall());
   // Asked for while removal is under way, so the export has to wait for it.
-  const file = await exportFile(page, 'PNG');
+  const [file] = await Promise.all([
+    exportFile(page, 'PNG'),
+    expect(page.getByTestId('export-save')).toHaveAttribute('aria-busy', 'true').then(release),
+  ]);
   await waitForCutout(page);
   expect(file.count(isRed)).toBeGreaterThan(100_000);
   // Inside the photo's place on the canvas, beside the ball.

@@ -11,7 +11,7 @@ import {
   tab,
   TOOLS,
 } from './stageSupport';
-import { button, expect, openApp, test } from './support';
+import { button, expect, holdRemoval, openApp, test } from './support';
 import { isBlue, isRed, panel, radio } from './toolsSupport';
 
 const angle = (page: Page) => page.getByTestId('rotation-field');
@@ -82,7 +82,7 @@ test('a field and the top dialog keep their keys', async ({ page }) => {
   ]) {
     const dialog = page.getByTestId(id);
     await keyboard.press(key);
-    await expect(dialog).toBeVisible();
+    await expect(dialog).toBeFocused();
     for (const step of [...Array(10).fill('Tab'), ...Array(10).fill('Shift+Tab'), 'r', '2']) {
       await keyboard.press(step);
       expect(await holdsFocus(dialog)).toBe(true);
@@ -138,6 +138,7 @@ test('shortcuts work on AZERTY and Arabic layouts', async ({ page }) => {
     await press(list[0], list[1], SHIFT);
     await expect(page.getByTestId('shortcuts')).toBeVisible();
     await page.keyboard.press('Escape');
+    await expect(page.getByTestId('shortcuts')).toBeHidden();
   }
 });
 
@@ -155,12 +156,15 @@ test('import to export needs only the keyboard, and the focus always shows', asy
     await expect(target).toBeFocused();
   }
 
+  // The end of removal would take away its Cancel button, perhaps with the focus on it.
+  await holdRemoval(page);
   await openApp(page);
   const chooser = page.waitForEvent('filechooser');
   await tabTo(button(page, 'Import photo'));
   await keyboard.press('Enter');
   await (await chooser).setFiles(await barPhoto());
   await expect(tab(page, 'Frame')).toBeVisible();
+  await expect(button(page, 'Cancel')).toBeVisible();
   await keyboard.press('1');
   await tabTo(page.getByRole('switch', { name: 'Remove background' }));
   await keyboard.press('Space');
@@ -187,6 +191,7 @@ test("Tab reaches a toast's action while a dialog is open", async ({ page }) => 
   });
   await page.keyboard.press('r');
   await page.keyboard.press('?');
+  await expect(page.getByTestId('shortcuts')).toBeFocused();
   const retry = button(page.getByRole('status'), 'Retry');
   await expect(retry).toBeVisible();
   await page.keyboard.press('Shift+Tab');

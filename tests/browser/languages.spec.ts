@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { Rgba } from '../support/pixels';
+import { openUncut } from './stageSupport';
 import { button, expect, exportFile, importPhoto, test, tiles } from './support';
 import { isBlue, isRed, keepBackground, panel, showTool, twoBalls } from './toolsSupport';
 
@@ -53,18 +54,41 @@ test('acceptance 11: Arabic translates the labels and mirrors the layout, not th
 }) => {
   await importPhoto(page, await twoBalls());
   await keepBackground(page);
-  expect(await panelSide(page)).toBe('right');
+  await expect.poll(() => panelSide(page)).toBe('right');
   await expect.poll(() => redToBlue(page)).toBeGreaterThan(100);
 
   await reopenInArabic(page);
   await expect(page.getByRole('tab')).toHaveText(
     ['العنصر', 'الإطار', 'تدوير', 'الشعار', 'نص', 'سهم', 'تمويه'].map((name) => new RegExp(name)),
   );
-  expect(await panelSide(page)).toBe('left');
+  await expect.poll(() => panelSide(page)).toBe('left');
   const back = (await button(page, 'رجوع').boundingBox())!;
   const exporting = (await button(page, 'تصدير').boundingBox())!;
   expect(back.x).toBeGreaterThan(exporting.x);
   await expect.poll(() => redToBlue(page)).toBeGreaterThan(100);
+});
+
+test('in Arabic a popover opens under its control, inside the window', async ({ page }) => {
+  async function expectUnder(control: Locator) {
+    await expect(async () => {
+      const anchor = (await control.boundingBox())!;
+      const card = (await page.getByRole('dialog').boundingBox())!;
+      const middle = anchor.x + anchor.width / 2;
+      expect(card.y - anchor.y - anchor.height).toBeCloseTo(6, -1);
+      expect(card.x).toBeGreaterThanOrEqual(0);
+      expect(card.x).toBeLessThan(middle);
+      expect(card.x + card.width).toBeGreaterThan(middle);
+      expect(card.x + card.width).toBeLessThanOrEqual(page.viewportSize()!.width);
+    }).toPass({ timeout: 20_000 });
+    await page.keyboard.press('Escape');
+  }
+  await openUncut(page);
+  await reopenInArabic(page);
+  await button(page, 'تصدير').click();
+  await expectUnder(page.locator('[aria-label="تصدير"]:not([role="dialog"])'));
+  await button(page, 'رجوع').click();
+  await tiles(page).click({ button: 'right' });
+  await expectUnder(tiles(page));
 });
 
 test('English to Arabic and back keeps the edits, and every export is identical', async ({
@@ -87,7 +111,7 @@ test('English to Arabic and back keeps the edits, and every export is identical'
   expect((await exportFile(page, 'PNG')).bytes.equals(edited.bytes)).toBe(true);
 
   await reopenInEnglish(page);
-  expect(await panelSide(page)).toBe('right');
+  await expect.poll(() => panelSide(page)).toBe('right');
   expect((await exportFile(page, 'PNG')).bytes.equals(edited.bytes)).toBe(true);
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { cutOff, doubleText } from './layoutSupport';
-import { addLabel, labelField, nextFrames, openUncut, stage, tab, TOOLS } from './stageSupport';
-import { button, expect, test } from './support';
+import { addLabel, labelField, openUncut, stage, tab, TOOLS } from './stageSupport';
+import { button, expect, nextFrames, test } from './support';
 import { panel } from './toolsSupport';
 
 async function resize(page: Page, width: number, height: number) {
@@ -31,6 +31,7 @@ test('the columns follow the window, and keep tool, selection, typing and histor
     await resize(page, width, height);
     await expect.poll(() => panelSide(page)).toBe(side);
     await expect(tab(page, 'Text')).toBeVisible();
+    await expect(labelField(page)).toBeFocused();
     await page.keyboard.type('b');
     await expect(labelField(page)).toHaveValue((text += 'b'));
   }
@@ -44,10 +45,17 @@ test('the columns follow the window, and keep tool, selection, typing and histor
 test('nothing is cut off from 320 to 1920 wide, nor at 200% text', async ({ page }) => {
   await openUncut(page);
   await addLabel(page, 'A label with a rather long text');
+  const views = [
+    ...TOOLS.map((name, index) => [String(index + 1), tab(page, name)] as const),
+    ['n', labelField(page)],
+    ['Control+e', page.getByTestId('export-preview')],
+    ['?', page.getByTestId('shortcuts')],
+  ] as const;
   async function check(width: number, height: number, large: boolean) {
     await resize(page, width, height);
-    for (const key of [...TOOLS.map((_, index) => String(index + 1)), 'n', 'Control+e', '?']) {
+    for (const [key, shown] of views) {
       await page.keyboard.press(key);
+      await expect(shown).toBeVisible();
       await nextFrames(page);
       if (large) await doubleText(page);
       expect.soft(await cutOff(page), `${key} at ${width}, large: ${large}`).toEqual([]);

@@ -8,6 +8,8 @@ import {
   drawPhoto,
   dropFiles,
   expect,
+  expectToast,
+  holdRemoval,
   importPhoto,
   openApp,
   pasteFiles,
@@ -19,12 +21,15 @@ const PDF = { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: Buffer.f
 const EMPTY = { name: 'empty.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(0) };
 
 const home = (page: Page) => page.getByRole('heading', { name: 'Listing Photos' });
-const toast = (page: Page) => page.getByTestId('toast');
 
+/** The projects stay in the queue, so that their tiles hold still. */
 async function seed(page: Page, count: number) {
+  await holdRemoval(page);
   await openApp(page);
   await dropFiles(home(page), Array(count).fill(COFFEE));
   await expect(page.getByText(`${count} projects`)).toBeVisible();
+  await expect(tiles(page)).toHaveCount(count);
+  await expectToast(page, `${count} photos added`);
 }
 
 const storedProjects = (page: Page) =>
@@ -84,9 +89,11 @@ test.describe('drops and paste', () => {
   });
 
   test('several stay on Home and are cut out in a queue', async ({ page }) => {
+    const release = await holdRemoval(page);
     await openApp(page);
     await dropFiles(home(page), [COFFEE, await drawPhoto('')]);
     await expect(tiles(page)).toHaveText([/Waiting/, /Cutting out/]);
+    release();
     await expect(page.getByTestId('tile-badge')).toHaveText([/Not cut out$/], { timeout: 150_000 });
     await expect(page.getByTestId('stage')).toHaveCount(0);
   });
@@ -94,9 +101,12 @@ test.describe('drops and paste', () => {
   test('in a mixed drop the photos come in and one message names the rest', async ({ page }) => {
     await openApp(page);
     await dropFiles(home(page), [COFFEE, PDF, EMPTY, COFFEE]);
-    await expect(toast(page)).toContainText('2 photos added');
-    await expect(toast(page)).toContainText('invoice.pdf: This file is not a supported image.');
-    await expect(toast(page)).toContainText('empty.jpg: This file is empty.');
+    await expectToast(
+      page,
+      '2 photos added',
+      'invoice.pdf: This file is not a supported image.',
+      'empty.jpg: This file is empty.',
+    );
     await expect(tiles(page)).toHaveCount(2);
   });
 
@@ -105,7 +115,7 @@ test.describe('drops and paste', () => {
     const whole = await drawPhoto('<circle cx="400" cy="300" r="200" fill="red"/>', 'cut.jpg');
     const buffer = whole.buffer.subarray(0, whole.buffer.length / 2);
     await dropFiles(home(page), [{ ...whole, buffer }]);
-    await expect(toast(page)).toHaveText('cut.jpg: This image is damaged or incomplete.');
+    await expectToast(page, /^cut\.jpg: This image is damaged or incomplete\.$/);
     await expect(tiles(page)).toHaveCount(0);
     expect(await storedProjects(page)).toBe(0);
   });
@@ -113,7 +123,7 @@ test.describe('drops and paste', () => {
   test('more than 200 files are refused at once', async ({ page }) => {
     await openApp(page);
     await dropFiles(home(page), Array(201).fill(await drawPhoto('', 'small.jpg', 16, 16)));
-    await expect(toast(page)).toHaveText('You can import up to 200 files at a time.');
+    await expectToast(page, /^You can import up to 200 files at a time\.$/);
     expect(await storedProjects(page)).toBe(0);
   });
 
@@ -135,7 +145,7 @@ test.describe('drops and paste', () => {
   test('a pasted image opens, also from the editor; no image says so', async ({ page }) => {
     await openApp(page);
     await pasteFiles(page, []);
-    await expect(toast(page)).toHaveText('There is no image on the clipboard.');
+    await expectToast(page, /^There is no image on the clipboard\.$/);
     await pasteFiles(page, [COFFEE]);
     await expect(page.getByTestId('stage')).toBeVisible();
     await pasteFiles(page, [COFFEE]);
@@ -182,6 +192,7 @@ test.describe('the grid', () => {
     await button(page, 'Settings').click();
     await page.getByTestId('language').click();
     await page.getByRole('menuitem', { name: 'العربية' }).click();
+    await expect(page.getByTestId('language')).toHaveCSS('direction', 'rtl');
     await page.keyboard.press('Escape');
     await expect(tiles(page).first()).toBeVisible();
     await page.keyboard.press('ArrowDown');
@@ -213,7 +224,10 @@ test.describe('the grid', () => {
     await button(page, 'Cancel').click();
     await expect(tiles(page)).toHaveCount(2);
 
-    await tiles(page).first().click({ delay: 900 });
+    await tiles(page).first().hover();
+    await page.mouse.down();
+    await expect(page.getByRole('menu')).toBeVisible();
+    await page.mouse.up();
     await page.getByRole('menuitem', { name: 'Delete' }).click();
     await button(page, 'Delete').click();
     await expect(tiles(page)).toHaveCount(1);
@@ -233,7 +247,7 @@ test.describe('the grid', () => {
     await openApp(page);
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await seed(page, 2);
-    await expect(toast(page)).toHaveCount(0);
+    await expect(page.getByTestId('toast')).toHaveCount(0);
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   });
 });

@@ -135,6 +135,8 @@ test('the notices hold the licence texts', async ({ page }) => {
 });
 
 test('axe finds no fault in Settings, the managers or the form', async ({ page }) => {
+  // Contrast cannot be judged in the middle of a fade.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   const faults = async () => (await new AxeBuilder({ page }).analyze()).violations;
   await openApp(page);
   await button(page, 'Settings').click();

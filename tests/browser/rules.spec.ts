@@ -73,6 +73,7 @@ test('the fixes for background, fill, transparency and format meet their rules',
   await test.step('format, fixed in the Frame tool', async () => {
     await openSheetAs(page, 'WebP');
     await page.keyboard.press('Escape');
+    await expect(page.getByTestId('export-sheet')).toBeHidden();
     await fix(page, 'format');
     expect((await exportFile(page)).metadata.format).toBe('jpeg');
   });

@@ -6,7 +6,6 @@ import {
   expectCentreAt,
   isGuide,
   labelField,
-  nextFrames,
   openUncut,
   pollBox,
   pollCount,
@@ -18,7 +17,7 @@ import {
   touch,
 } from './stageSupport';
 import { button, dragFilesOver, expect, exportFile, test } from './support';
-import { isBlue, isRed, panel, pickPreset, showTool, slider } from './toolsSupport';
+import { isBlue, isRed, panel, pickPreset, pollSlider, showTool } from './toolsSupport';
 
 test('acceptance 7: a dragged label keeps its relative place in another preset', async ({
   page,
@@ -89,7 +88,7 @@ test('a label snaps, holds an axis, resizes, and survives keys in mid-drag', asy
     const corner = { x: box.x + box.w + 9, y: box.y + box.h + 14 };
     await drag(page, corner, shifted(corner, 60, 25));
     await pollBox(page, ({ w }) => w / box.w).toBeGreaterThan(1.6);
-    expect(Number(await slider(page, 'Size').getAttribute('aria-valuenow'))).toBeGreaterThan(90);
+    await pollSlider(page, 'Size').toBeGreaterThan(90);
     const { w } = await seen(page);
     const edge = (await canvasPoints(page))(0, 0).x;
     await drag(page, home, { x: 2, y: away.y });
@@ -182,7 +181,6 @@ test.describe('by touch', () => {
     const apart = (gap: number, dy = 0) => [shifted(centre, -gap, dy), shifted(centre, gap, dy)];
     await (await touch(page, apart(60))).slide(apart(200));
     await pollBox(page, (box) => box.w / w, isBlue).toBeGreaterThan(2);
-    await nextFrames(page);
     const { y } = await seen(page, isBlue);
     await (await touch(page, apart(60))).slide(apart(60, 120));
     await pollBox(page, (box) => box.y - y, isBlue).toBeGreaterThan(60);

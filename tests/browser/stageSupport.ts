@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Box, Point } from '../../domain/geometry';
 import { FITTED, projectionOf } from '../../domain/viewport';
 import type { Rgba } from '../support/pixels';
-import { button, drawPhoto, expect, importPhoto, tiles } from './support';
-import { isRed, keepBackground, showTool, stagePixels } from './toolsSupport';
+import { button, drawPhoto, expect, holdRemoval, importPhoto, nextFrames, tiles } from './support';
+import { isBlue, isRed, keepBackground, showTool, stagePixels } from './toolsSupport';
 
 export const TOOLS = ['Subject', 'Frame', 'Rotate', 'Watermark', 'Text', 'Arrow', 'Blur'];
 
@@ -17,13 +17,16 @@ export const isOutline = ([r, g, b]: Rgba) => g > r + 10 && g > b + 10 && g < 19
 export const barPhoto = (fill = '#1838d0') =>
   drawPhoto(`<rect x="340" y="380" width="120" height="40" fill="${fill}"/>`, 'bar.jpg', 800, 800);
 
-export async function openUncut(page: Page, fill?: string) {
-  await importPhoto(page, await barPhoto(fill));
+/** No mask ever arrives, so none can reframe the picture or write to storage in mid-test. */
+export async function openUncut(page: Page) {
+  await holdRemoval(page);
+  await importPhoto(page, await barPhoto());
   await keepBackground(page);
+  await glimpse(page, isBlue);
 }
 
 /** The box around the stage's matching pixels, in the window, once there are some. */
-export async function seen(page: Page, matches = isRed): Promise<Box & { centre: Point }> {
+async function glimpse(page: Page, matches = isRed): Promise<Box & { centre: Point }> {
   let box!: Box;
   await expect(async () => void (box = (await stagePixels(page)).bounds(matches))).toPass({
     timeout: 20_000,
@@ -33,11 +36,23 @@ export async function seen(page: Page, matches = isRed): Promise<Box & { centre:
   return { ...box, x, y, centre: { x: x + box.w / 2, y: y + box.h / 2 } };
 }
 
+/** The same box once it has come to rest, for a test to measure from. */
+export async function seen(page: Page, matches = isRed) {
+  let box = await glimpse(page, matches);
+  await expect(async () => {
+    const earlier = box;
+    await nextFrames(page);
+    box = await glimpse(page, matches);
+    expect(box).toEqual(earlier);
+  }).toPass({ timeout: 20_000 });
+  return box;
+}
+
 export const pollCount = (page: Page, matches: (pixel: Rgba) => boolean) =>
   expect.poll(async () => (await stagePixels(page)).count(matches));
 
 export const pollBox = (page: Page, read: (box: Box) => number, matches = isRed) =>
-  expect.poll(async () => read(await seen(page, matches)));
+  expect.poll(async () => read(await glimpse(page, matches)));
 
 export async function expectCentreAt(page: Page, at: Point, matches = isRed, within = 3) {
   const gap = ({ x, y, w, h }: Box) => Math.hypot(x + w / 2 - at.x, y + h / 2 - at.y);
@@ -94,23 +109,25 @@ export async function addLabel(page: Page, text: string) {
   await showTool(page, 'Text');
   await button(page, 'Add text').click();
   await expect(labelField(page)).toBeFocused();
+  // Painting waits for the first label's font, and would show the old text after the typing.
+  await glimpse(page);
   await page.keyboard.type(text);
   await page.keyboard.press('Enter');
   await expect(labelField(page)).toHaveValue(text);
-  await nextFrames(page);
   return seen(page);
 }
 
-/** The stage paints in the frame after a change, and shows the picture in the one after that. */
-export const nextFrames = (page: Page) =>
-  page.evaluate(async () => {
-    for (let count = 0; count < 3; count++) await new Promise(requestAnimationFrame);
-  });
-
-/** Leaving the editor saves, so nothing is left to write afterwards. */
+/** After an edit. Its new thumbnail shows only once the project and the thumbnail are stored. */
 export async function reopen(page: Page, { reload = false } = {}) {
+  const thumbnails = () =>
+    tiles(page)
+      .locator('img')
+      .evaluateAll((all: HTMLImageElement[]) => all.map(({ src }) => src));
+  const outdated = await thumbnails();
   await button(page, 'Back').click();
-  await expect(tiles(page).locator('img')).toBeAttached();
+  await expect
+    .poll(async () => (await thumbnails()).map((src) => outdated.includes(src)))
+    .toEqual([false]);
   if (reload) await page.reload();
   await tiles(page).click();
   await seen(page, ([r, , b]) => Math.abs(r - b) > 100);

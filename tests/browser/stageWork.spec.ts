@@ -1,7 +1,7 @@
 import type { Point } from '../../domain/geometry';
 import { installMeters } from './stageMeters';
-import { canvasPoints, nextFrames, reopen, shifted } from './stageSupport';
-import { button, expect, importPhoto, test, waitForCutout } from './support';
+import { canvasPoints, reopen, shifted } from './stageSupport';
+import { button, expect, importPhoto, nextFrames, test, waitForCutout } from './support';
 import { oneBall, showTool, slider } from './toolsSupport';
 
 const FRAMES = 16;

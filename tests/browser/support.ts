@@ -27,6 +27,17 @@ export async function drawPhoto(shapes: string, name = 'drawn.jpg', width = 800,
   return { name, mimeType: 'image/jpeg', buffer } satisfies TestFile;
 }
 
+/** Runs in the page. A toast leaves by itself, so a slow test could look too late. */
+function recordToasts() {
+  const toasts: string[] = [];
+  Object.assign(window, { toasts });
+  new MutationObserver(() => {
+    const toast = document.querySelector('[data-testid="toast"]');
+    const text = toast?.checkVisibility() && toast.textContent;
+    if (text && text !== toasts.at(-1)) toasts.push(text);
+  }).observe(document, { subtree: true, childList: true, characterData: true });
+}
+
 /** Fails a test on any uncaught error, and on any request that leaves the app's origin. */
 export const test = base.extend({
   context: async ({ context, baseURL }, run) => {
@@ -38,6 +49,7 @@ export const test = base.extend({
       const { protocol, origin } = new URL(request.url());
       if (protocol !== 'data:' && origin !== baseURL) faults.push(`Request to ${request.url()}`);
     });
+    await context.addInitScript(recordToasts);
     await run(context);
     expect(faults).toEqual([]);
   },
@@ -47,6 +59,30 @@ export const button = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true });
 
 export const tiles = (page: Page) => page.getByTestId('project-tile');
+
+/** Waits until one toast, showing or gone by now, has held all of these texts. */
+export async function expectToast(page: Page, ...texts: (string | RegExp)[]) {
+  const holdsAll = (toast: string) =>
+    texts.every((text) => (typeof text === 'string' ? toast.includes(text) : text.test(toast)));
+  await expect(async () => {
+    const toasts = await page.evaluate((): string[] => Reflect.get(window, 'toasts'));
+    expect(toasts.some(holdsAll), `${texts} among ${JSON.stringify(toasts)}`).toBe(true);
+  }).toPass({ timeout: 20_000 });
+}
+
+/** Keeps every removal running until the returned function is called. Call it before importing. */
+export async function holdRemoval(page: Page) {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.context().route('**/*.tflite', (route) => released.then(() => route.continue()));
+  return release;
+}
+
+/** The stage paints in the frame after a change, and shows the picture in the one after that. */
+export const nextFrames = (page: Page) =>
+  page.evaluate(async () => {
+    for (let count = 0; count < 3; count++) await new Promise(requestAnimationFrame);
+  });
 
 /** Opens the app and waits for Home. */
 export async function openApp(page: Page) {
@@ -107,7 +143,7 @@ export async function waitForCutout(page: Page) {
   await expect(stage).toHaveAttribute('data-cutout', 'final');
 }
 
-/** Saves the open project through the export sheet, and decodes the download. */
+/** Saves the open project through the export sheet, which then closes, and decodes the download. */
 export async function exportFile(page: Page, format?: 'PNG' | 'JPEG' | 'WebP') {
   const sheet = page.getByTestId('export-sheet');
   if (!(await sheet.isVisible())) await button(page, 'Export').click();
@@ -115,6 +151,7 @@ export async function exportFile(page: Page, format?: 'PNG' | 'JPEG' | 'WebP') {
   const downloading = page.waitForEvent('download', { timeout: MODEL_TIMEOUT_MS });
   await sheet.getByTestId('export-save').click();
   const download = await downloading;
+  await expect(sheet).toBeHidden();
   const bytes = readFileSync(await download.path());
   const metadata = await sharp(bytes).metadata();
   return { ...(await decode(bytes)), name: download.suggestedFilename(), bytes, metadata };

@@ -4,8 +4,10 @@ import {
   drawPhoto,
   dropFiles,
   expect,
+  expectToast,
   exportFile,
   importPhoto,
+  nextFrames,
   openApp,
   test,
   waitForCutout,
@@ -43,7 +45,7 @@ test('acceptance 3: one of two items can be dropped, but not the last', async ({
   await expect.poll(coloursShown).toBe(1);
 
   await items.last().click();
-  await expect(page.getByText('Keep at least one item.')).toBeVisible();
+  await expectToast(page, 'Keep at least one item.');
   await expect(items.last()).toBeChecked();
   const file = await exportFile(page, 'PNG');
   expect([file.count(isRed), file.count(isBlue)].filter((count) => count > 0)).toHaveLength(1);
@@ -83,7 +85,7 @@ test('a photo without plates says so, and a bad logo names its fault', async ({ 
   await showTool(page, 'Watermark');
   const notes = { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('Just words.') };
   await dropFiles(button(page, 'Files'), [notes]);
-  await expect(page.getByText('This file is not a supported image')).toBeVisible();
+  await expectToast(page, 'This file is not a supported image');
   await expect(button(page, 'Remove logo')).toBeHidden();
 });
 
@@ -112,8 +114,9 @@ test('the dial follows a drag as one undo step, Esc, keys and the field', async 
 
   await grabAndMove(-100);
   await page.mouse.up();
+  await expect.poll(async () => Number(await field.inputValue())).toBeGreaterThan(20);
+  await nextFrames(page);
   const dragged = await field.inputValue();
-  expect(Number(dragged)).toBeGreaterThan(20);
 
   await grabAndMove(60);
   await expect(field).not.toHaveValue(dragged);
@@ -156,7 +159,7 @@ test('acceptance 9: a profile brings the watermark to a new project', async ({ p
   await button(page, 'Save as profile').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('My shop');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Profile saved')).toBeVisible();
+  await expectToast(page, 'Profile saved');
 
   await openApp(page);
   await importPhoto(page, await twoBalls());

@@ -9,6 +9,8 @@ export const showTool = (page: Page, name: string) => page.getByRole('tab', { na
 export const radio = (page: Page, name: string) =>
   panel(page).getByRole('radio', { name, exact: true });
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name });
+export const pollSlider = (page: Page, name: string) =>
+  expect.poll(async () => Number(await slider(page, name).getAttribute('aria-valuenow')));
 
 export const isRed = ([r, g, b]: Rgba) => r > 110 && g < 70 && b < 70;
 export const isBlue = ([r, g, b]: Rgba) => b > 110 && r < 70 && g < 100;
