@@ -2,6 +2,7 @@ import {
   button,
   COFFEE,
   expect,
+  expectStored,
   expectToast,
   exportFile,
   holdRemoval,
@@ -32,8 +33,7 @@ test('the core path: import, cut out, pick a preset, export and reload', async (
   expect(file.at(20, 20)).toEqual([255, 255, 255, 255]);
   expect(isNotWhite(file.at(750, 1000))).toBe(true);
 
-  // Home, beneath the editor, lists what is stored.
-  await expect(tiles(page)).toContainText('Poshmark');
+  await expectStored(page, 'Poshmark');
   await page.goto('/');
   await expect(tiles(page)).toContainText('Poshmark');
   await tiles(page).click();

@@ -3,6 +3,7 @@ import { projectPaths } from './privacySupport';
 import {
   button,
   expect,
+  expectStored,
   expectToast,
   holdRemoval,
   importPhoto,
@@ -52,6 +53,7 @@ test('a reload during removal shows a failure, and Retry finishes it', async ({ 
   await expect(page.getByTestId('stage')).toHaveAttribute('data-cutout', 'rough', {
     timeout: 60_000,
   });
+  await expectStored(page, 'Cutting out');
 
   await openApp(page);
   await expect(tiles(page)).toContainText('Not cut out');
@@ -82,6 +84,7 @@ test('on a full disk an edit is reported, and is saved once there is room', asyn
   // The database's worker is among those that start with the page.
   const workers = page.workers();
   await importPhoto(page, await oneBall());
+  await expectStored(page);
   await keepBackground(page);
   await refuseDatabaseWrites(workers, true);
   await pickPreset(page, 'Poshmark', 'poshmark-portrait');
@@ -96,6 +99,7 @@ test('on a full disk an edit is reported, and is saved once there is room', asyn
 test('missing files cost their project a message, and no other project', async ({ page }) => {
   await holdRemoval(page);
   await importPhoto(page, await oneBall());
+  await expectStored(page);
   await keepBackground(page);
   const [id] = (await projectPaths(page))[0].split('/');
   await button(page, 'Back').click();

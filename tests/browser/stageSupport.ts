@@ -2,7 +2,16 @@ import type { Page } from '@playwright/test';
 import type { Box, Point } from '../../domain/geometry';
 import { FITTED, projectionOf } from '../../domain/viewport';
 import type { Rgba } from '../support/pixels';
-import { button, drawPhoto, expect, holdRemoval, importPhoto, nextFrames, tiles } from './support';
+import {
+  button,
+  drawPhoto,
+  expect,
+  expectStored,
+  holdRemoval,
+  importPhoto,
+  nextFrames,
+  tiles,
+} from './support';
 import { isBlue, isRed, keepBackground, showTool, stagePixels } from './toolsSupport';
 
 export const TOOLS = ['Subject', 'Frame', 'Rotate', 'Watermark', 'Text', 'Arrow', 'Blur'];
@@ -21,6 +30,7 @@ export const barPhoto = (fill = '#1838d0') =>
 export async function openUncut(page: Page) {
   await holdRemoval(page);
   await importPhoto(page, await barPhoto());
+  await expectStored(page);
   await keepBackground(page);
   await glimpse(page, isBlue);
 }

@@ -60,6 +60,10 @@ export const button = (within: Page | Locator, name: string) =>
 
 export const tiles = (page: Page) => page.getByTestId('project-tile');
 
+/** Home, even beneath the editor, lists what is stored. For a library of one project. */
+export const expectStored = (page: Page, text: string | RegExp = /./) =>
+  expect(tiles(page)).toContainText(text);
+
 /** Waits until one toast, showing or gone by now, has held all of these texts. */
 export async function expectToast(page: Page, ...texts: (string | RegExp)[]) {
   const holdsAll = (toast: string) =>
