@@ -39,11 +39,15 @@ export function useImport() {
 
   async function importFiles(files: readonly IncomingFile[]): Promise<void> {
     try {
-      const outcome = await importer.importFiles(files);
-      const [projectId, ...others] = outcome.projectIds;
-      const opens = projectId !== undefined && others.length === 0;
-      if (opens) navigation?.navigate('Editor', { projectId }, { pop: true });
-      report(outcome, opens);
+      let shown = false;
+      const open = (projectId: string) => {
+        shown = true;
+        navigation?.navigate('Editor', { projectId }, { pop: true });
+      };
+      const outcome = await importer.importFiles(files, files.length === 1 ? open : undefined);
+      const { projectIds } = outcome;
+      if (!shown && projectIds.length === 1) open(projectIds[0]);
+      report(outcome, shown);
     } catch (error) {
       showFailure(error);
     }

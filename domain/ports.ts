@@ -33,8 +33,15 @@ export interface IncomingFile {
 
 /** Imports consume the incoming file: its temporary copy is gone whether they succeed or not. */
 export interface ImageStore {
-  /** Writes into the project's folder. */
-  importPhoto(file: IncomingFile, projectId: string): Promise<Source>;
+  /**
+   * Writes into the project's folder. `onPreview` is called once the reduced copy can be read, and
+   * the full-size one, which takes longer, is made when it resolves.
+   */
+  importPhoto(
+    file: IncomingFile,
+    projectId: string,
+    onPreview?: (source: Source) => Promise<void>,
+  ): Promise<Source>;
   /** Resolves to the logo's path. Logos never change, so projects and profiles share them. */
   importLogo(file: IncomingFile): Promise<string>;
   /** Reduces a drawn PNG to a thumbnail under a new name, and resolves to its path. */
@@ -93,6 +100,8 @@ export interface SegmentOptions {
   lowMemory: boolean;
   signal: AbortSignal;
   onRoughMask(mask: Mask): void;
+  /** The large model, which takes every core for seconds, starts when this resolves. */
+  giveWay?(): Promise<void>;
 }
 
 export interface Segmenter {

@@ -29,7 +29,7 @@ function unpack(skia: typeof Skia, packed: SkImage): SkImage | null {
 }
 
 /** A photo is too large for Skia's own cache, and would be decoded again for every draw. */
-export async function decodeImage(file: Uint8Array, offload: Offload): Promise<Decoded> {
+export async function decodeWithSkia(file: Uint8Array, offload: Offload): Promise<Decoded> {
   const packed = openImage(file);
   try {
     const opaque = packed.getImageInfo().alphaType === AlphaType.Opaque;

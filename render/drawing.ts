@@ -59,11 +59,12 @@ export function blurred(image: SkImage, sigma: number): SkImage {
   });
 }
 
-/** Each pixel is the mean of four. */
-export function halved(image: SkImage): SkImage {
-  const size = { width: Math.ceil(image.width() / 2), height: Math.ceil(image.height() / 2) };
+/** Each pixel is the mean of a square of them. Skia builds mipmaps faster than it draws. */
+export function reduced(image: SkImage, by: 2 | 4): SkImage {
+  const size = { width: Math.ceil(image.width() / by), height: Math.ceil(image.height() / by) };
   return drawnImage(size, (canvas, own) => {
-    canvas.drawPaint(shaderPaint(own, stretched(own, image, boxOfSize(size))));
+    const shader = stretched(own, image, boxOfSize(size), MipmapMode.Nearest);
+    canvas.drawPaint(shaderPaint(own, shader));
   });
 }
 

@@ -6,9 +6,9 @@ import {
   alphaRamp,
   blurred,
   drawnImage,
-  halved,
   pixelsOf,
   rectOf,
+  reduced,
   shaderPaint,
   sizeOf,
   stretched,
@@ -54,7 +54,7 @@ function pathOf(boxes: Box[]): SkPath {
 
 /** Takes the image over. */
 function matteOf(image: SkImage): Matte {
-  const cells = scoped((own) => cellsOf(pixelsOf(own(halved(own(halved(image)))))));
+  const cells = scoped((own) => cellsOf(pixelsOf(own(reduced(image, 4)))));
   return assembled(image, pathOf(cells.solid), pathOf(cells.rim));
 }
 
@@ -120,7 +120,7 @@ export function smoothMatte(mask: SkImage): Matte {
 export function refineEdge(coverage: Matte, edgePx: number): Matte {
   return scoped((own) => {
     const crisp = own(ramped(coverage, MATTE_RAMP));
-    const shape = edgePx >= HALVE_FROM_PX ? own(halved(crisp)) : crisp;
+    const shape = edgePx >= HALVE_FROM_PX ? own(reduced(crisp, 2)) : crisp;
     const depth = (edgePx * Math.max(shape.width(), shape.height())) / MASK_SIDE;
     const eroded = own(ramped(own(matteOf(blurred(shape, depth / ERODE_SIGMAS))), ERODE_RAMP));
     return matteOf(blurred(eroded, depth * FEATHER_SHARE));

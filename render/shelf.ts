@@ -6,7 +6,7 @@ import type { SkImage, SkTypeface } from '@/render/skia';
 import type { Artwork } from './artwork';
 import { blurPatchImage } from './blurPatch';
 import { imageOfMask, subjectOutline, unionOf } from './coverage';
-import { decodeImage } from './decode';
+import { decodeImage } from './decodeImage';
 import { sizeOf } from './drawing';
 import { edgeColoursOf } from './edgeColours';
 import { loadFace, typeset } from './lettering';

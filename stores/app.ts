@@ -39,7 +39,7 @@ export async function launchApp(services: Services) {
     library,
     removal,
     settings,
-    importer: createImporter(services, ledger, catalog, sweeper),
+    importer: createImporter(services, ledger, catalog, sweeper, removal),
     exporter: createExporter(services, ledger, catalog),
     exportChoices: createExportChoices(),
     thumbnails: createThumbnails(services, ledger, catalog),

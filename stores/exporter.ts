@@ -37,6 +37,7 @@ export function createExporter({ renderer }: Services, ledger: Ledger, catalog: 
   ): Promise<FinishedExport> {
     void ledger.flush();
     const asked = ledger.peek(id) ?? (await ledger.load(id));
+    await ledger.whole(id);
     if (awaitsMask(asked)) renderer.warmUp(asked.source);
 
     const project = await settled(id);

@@ -5,12 +5,13 @@ import { projectFolder } from '@/domain/paths';
 import type { Storage } from '@/domain/ports';
 import type { Project } from '@/domain/project';
 import { pathsIn, removeStrays } from './strays';
+import { until } from './until';
 
 const SAVE_DELAY_MS = 300;
 const RETRY_DELAY_MS = 3000;
 
 interface LedgerState {
-  /** Every project touched since launch. These are newer than their rows, or the same. */
+  /** Every project touched since launch. These are newer than their rows, or the same, or drafts. */
   projects: Partial<Record<string, Project>>;
   saveFailure: FailureCode | null;
   /** Goes up whenever rows change. */
@@ -86,10 +87,20 @@ export function createLedger({ projects: rows, files }: Storage) {
       });
     },
 
+    /** Holds a project whose files are not all written. It gets no row until it is added. */
+    draft: (project: Project): void => hold(project.id, project),
+    dropDraft: (id: string): void => hold(id, undefined),
+
+    /** Resolves when the project is no draft: it has its files and its row, or is gone. */
+    whole: (id: string): Promise<void> => until(store, () => stored.has(id) || !peek(id)),
+
+    /** A draft is stored as it has become meanwhile. */
     add(project: Project): Promise<void> {
+      const latest = (): Project => peek(project.id) ?? project;
       return inTurn(async () => {
-        await write(project);
-        hold(project.id, project);
+        await write(latest());
+        hold(project.id, latest());
+        saveIn(SAVE_DELAY_MS);
         announce();
       });
     },
@@ -115,7 +126,7 @@ export function createLedger({ projects: rows, files }: Storage) {
     rewrite(changeRows: () => Promise<void>, change: (project: Project) => Project): Promise<void> {
       return inTurn(async () => {
         await changeRows();
-        for (const id of stored.keys()) {
+        for (const id of Object.keys(store.getState().projects)) {
           const project = peek(id);
           if (project) hold(id, change(project));
         }

@@ -5,11 +5,21 @@ import type { Mask, Services } from '@/domain/ports';
 import { segmentationState, type Project, type Removal } from '@/domain/project';
 import { needsSmallModel } from '@/domain/subject';
 import type { Ledger } from './ledger';
+import { until } from './until';
+
+/** Bounds the wait for a stage that does not paint, as in a hidden tab. */
+const PAINT_MS = 500;
+/** Bounds the wait for models that are still loading. */
+const HEAD_START_MS = 1500;
 
 interface RemovalState {
   /** The small model's first guess. It is only ever shown, never stored or exported. */
   rough: { projectId: string; mask: Mask } | null;
+  /** The project whose first cut-out is on its way to the screen. Other heavy work waits for it. */
+  hurrying: string | null;
 }
+
+export type RemovalQueue = ReturnType<typeof createRemovalQueue>;
 
 /** Cuts out one pending project at a time. It follows the ledger, so undo and delete need no call. */
 export function createRemovalQueue(
@@ -17,7 +27,7 @@ export function createRemovalQueue(
   ledger: Ledger,
   openProjectId: () => string | null,
 ) {
-  const store = createStore<RemovalState>(() => ({ rough: null }));
+  const store = createStore<RemovalState>(() => ({ rough: null, hurrying: null }));
   let current: { id: string; controller: AbortController } | null = null;
 
   function setRemoval(id: string, fields: Partial<Removal>): void {
@@ -26,6 +36,19 @@ export function createRemovalQueue(
       thumbnailPath: fields.run === 'done' ? null : project.thumbnailPath,
       removal: { ...project.removal, ...fields },
     }));
+  }
+
+  function stopHurrying(): void {
+    if (store.getState().hurrying) store.setState({ hurrying: null });
+  }
+
+  async function giveWay(id: string): Promise<void> {
+    if (store.getState().rough && openProjectId() === id) {
+      await until(store, ({ hurrying }) => !hurrying, PAINT_MS);
+    }
+    stopHurrying();
+    // The large model may exhaust the memory, and must not take an unstored photo with it.
+    await ledger.whole(id);
   }
 
   async function segment(project: Project, signal: AbortSignal): Promise<Partial<Removal>> {
@@ -38,6 +61,7 @@ export function createRemovalQueue(
       onRoughMask(mask) {
         if (!signal.aborted) store.setState({ rough: { projectId: project.id, mask } });
       },
+      giveWay: () => giveWay(project.id),
     });
     if (objects.length === 0) return { run: 'failed', failure: 'noSubject' };
     return { run: 'done', objects: objects.map((object) => ({ ...object, id: newId() })) };
@@ -53,6 +77,7 @@ export function createRemovalQueue(
     const { id } = project;
     const controller = new AbortController();
     current = { id, controller };
+    store.setState({ hurrying: id });
     setRemoval(id, { run: 'running', failure: null });
 
     const outcome = await segment(project, controller.signal).catch((error): Partial<Removal> => {
@@ -61,7 +86,7 @@ export function createRemovalQueue(
     });
     const cancelled = controller.signal.aborted;
     setRemoval(id, cancelled ? { run: 'pending' } : { ...outcome, interruptions: 0 });
-    store.setState({ rough: null });
+    store.setState({ rough: null, hurrying: null });
     if (cancelled) await discard(id, outcome).catch(console.error);
     current = null;
     void ledger.flush();
@@ -84,6 +109,13 @@ export function createRemovalQueue(
 
   return {
     store,
+
+    /** The stage calls this once the rough cut-out is on screen. */
+    roughShown: stopHurrying,
+
+    /** Resolves when the project's first cut-out is on screen, or will not be soon. */
+    headStart: (id: string): Promise<void> =>
+      until(store, ({ hurrying }) => hurrying !== id, HEAD_START_MS),
 
     retry(id: string): void {
       if (ledger.peek(id)?.removal.run === 'failed') setRemoval(id, { run: 'pending' });

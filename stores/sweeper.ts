@@ -36,7 +36,7 @@ export function createSweeper(
       if (paths.length === 0) return;
       await ledger.flush();
       const wanted = await rows.logoPaths();
-      if (isEditing() || ledger.store.getState().saveFailure) return;
+      if (isEditing() || beingCreated.size > 0 || ledger.store.getState().saveFailure) return;
       await removeStrays(files, paths, wanted);
     },
 

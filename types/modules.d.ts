@@ -18,3 +18,7 @@ declare module '@shopify/react-native-skia/lib/module/skia/types' {
 declare module '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb' {
   export * from '@shopify/react-native-skia/lib/typescript/src/web/LoadSkiaWeb';
 }
+
+declare module 'react-dom/client' {
+  export function createRoot(container: Element): { render(node: import('react').ReactNode): void };
+}

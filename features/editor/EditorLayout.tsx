@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { palette } from '@/constants';
@@ -12,12 +12,22 @@ import { useEditorCommands, type EditorActions } from './useEditorCommands';
 
 export function EditorLayout(props: EditorActions & { exportButton: Anchor }) {
   const { projectId, active, exportButton, onBack } = props;
-  const { editor } = useApp();
+  const { editor, ledger } = useApp();
   const wide = useWideLayout();
   useEditorCommands(props);
 
   useEffect(() => void editor.open(projectId), [editor, projectId]);
   useEffect(() => () => void editor.close(), [editor]);
+
+  // A new photo that could not be stored after all. The import says why.
+  const leave = useEffectEvent(onBack);
+  useEffect(
+    () =>
+      ledger.store.subscribe(({ projects }, previous) => {
+        if (previous.projects[projectId] && !projects[projectId]) leave();
+      }),
+    [ledger, projectId],
+  );
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.screen}>

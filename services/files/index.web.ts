@@ -7,6 +7,10 @@ import { objectUrl } from './objectUrl';
 // A folder refuses to be removed while a file in it is being written, as a thumbnail may be.
 const inTurn = pLimit(1);
 
+/** A new preview is read at once, by the models and the stage, and each read takes several trips. */
+const RECENT_BYTES = 4e6;
+let recent: { path: string; bytes: Uint8Array } | null = null;
+
 const isNamed = (error: unknown, ...names: string[]) =>
   error instanceof DOMException && names.includes(error.name);
 
@@ -45,11 +49,15 @@ async function replaceContent(path: string, bytes: Uint8Array): Promise<void> {
 }
 
 export const files: FileStore = {
-  read: (path) => withFile(path, async (file) => new Uint8Array(await file.arrayBuffer())),
+  async read(path) {
+    if (recent?.path === path) return recent.bytes.slice();
+    return withFile(path, async (file) => new Uint8Array(await file.arrayBuffer()));
+  },
 
   async write(path, bytes) {
     try {
       await inTurn(replaceContent, path, bytes);
+      recent = bytes.length <= RECENT_BYTES ? { path, bytes } : null;
     } catch (error) {
       throw isNamed(error, 'QuotaExceededError') ? new Failure('storageFull', error) : error;
     }
@@ -59,6 +67,7 @@ export const files: FileStore = {
     try {
       const { folder, name } = await locate(path);
       await inTurn(() => folder.removeEntry(name, { recursive: true }));
+      recent = null;
     } catch (error) {
       if (!isAbsent(error)) throw error;
     }

@@ -9,7 +9,7 @@ import {
 import { namingFullDisk, writeWhole } from '@/services/files/disk';
 import { newTemporaryFile, removeTemporary } from '@/services/files/temporary';
 import { type Offload } from '@/render/offload';
-import { skiaCopies } from './skiaCopies';
+import { skiaMaster } from './skiaMaster';
 import { isHeif, type Codec, type ImageType } from './types';
 
 const PROBE_SIDE = 256;
@@ -44,8 +44,9 @@ async function mayBeTransparent(image: ImageRef, type: ImageType): Promise<boole
   if (!isHeif(type)) return true;
   const probe = await render(image, PROBE_SIDE);
   const bytes = await takeBytes(probe, SaveFormat.PNG).finally(() => probe.release());
-  const copies = await skiaCopies(bytes, { longSides: [PROBE_SIDE], lossless: false }, offThread);
-  return copies?.[0].extension === 'png';
+  const master = await skiaMaster(bytes, false, offThread);
+  master?.close();
+  return master?.extension === 'png';
 }
 
 async function uprightBytes(image: ImageRef, type: ImageType): Promise<Uint8Array> {
@@ -70,11 +71,11 @@ export const codec: Codec = {
     };
   },
 
-  async convert(content, conversion) {
-    const image = await render(content as string, conversion.longSides[0]).catch(() => null);
+  async decode(content, { type, longSide, lossless }) {
+    const image = await render(content as string, longSide).catch(() => null);
     if (!image) return null;
-    const bytes = await uprightBytes(image, conversion.type).finally(() => image.release());
-    return skiaCopies(bytes, conversion, offThread);
+    const bytes = await uprightBytes(image, type).finally(() => image.release());
+    return skiaMaster(bytes, lossless, offThread);
   },
 
   async hold(bytes) {

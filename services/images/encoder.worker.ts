@@ -1,9 +1,11 @@
-import { expose, transfer } from 'comlink';
+import { expose, proxy, transfer } from 'comlink';
 import type { Size } from '@/domain/geometry';
+import { discard, pixelsIn, redraw, type Drawable } from '@/render/browserCanvas';
 import { hasTransparency } from './transparency';
-import { JPEG_QUALITY, type EncodedImage } from './types';
+import { JPEG_QUALITY, type Master } from './types';
 
-export interface EncodeJob {
+interface Job {
+  /** Of the largest copy. */
   size: Size;
   lossless: boolean;
   /** The file's format has no alpha, so the pixels need no look. */
@@ -12,34 +14,52 @@ export interface EncodeJob {
   untaggedP3: boolean;
 }
 
-async function encode(bitmap: ImageBitmap, job: EncodeJob): Promise<EncodedImage> {
-  const { width, height } = job.size;
-  const canvas = new OffscreenCanvas(width, height);
-  // In memory and not on the GPU, whose largest texture may be smaller than the photo.
-  const context = canvas.getContext('2d', { willReadFrequently: true });
+function reduce(image: Drawable, size: Size) {
+  // Bilinear sampling halves exactly, at a fraction of the cost.
+  const halves = size.width * 2 === image.width && size.height * 2 === image.height;
+  return redraw(image, size, { quality: halves ? 'low' : 'high' });
+}
+
+/** Looks at every pixel, and gives the bitmap up. */
+function examine(bitmap: ImageBitmap, { size, untaggedP3 }: Job) {
   try {
-    if (!context) throw new Error('No canvas of this size.');
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(bitmap, 0, 0, width, height);
-    const pixels = () => context.getImageData(0, 0, width, height).data;
-    if (job.untaggedP3) {
+    const context = reduce(bitmap, size);
+    const { data, width, height } = pixelsIn(context.canvas);
+    if (untaggedP3) {
+      const values = new Uint8ClampedArray(data.buffer as ArrayBuffer);
       context.putImageData(
-        new ImageData(pixels(), width, height, { colorSpace: 'display-p3' }),
+        new ImageData(values, width, height, { colorSpace: 'display-p3' }),
         0,
         0,
       );
     }
-    const png = job.lossless || (!job.opaque && hasTransparency(pixels()));
-    const type = png ? 'image/png' : 'image/jpeg';
-    const blob = await canvas.convertToBlob({ type, quality: JPEG_QUALITY / 100 });
-    const bytes = new Uint8Array(await blob.arrayBuffer());
-    return transfer({ width, height, extension: png ? 'png' : 'jpg', bytes }, [bytes.buffer]);
+    return { image: context.canvas, transparent: hasTransparency(data) };
   } finally {
-    // An idle worker may not collect garbage for a long time.
     bitmap.close();
-    canvas.width = 0;
   }
 }
 
-export type Encode = typeof encode;
-expose(encode);
+function adopt(bitmap: ImageBitmap, job: Job) {
+  const { image, transparent } = job.opaque
+    ? { image: bitmap, transparent: false }
+    : examine(bitmap, job);
+  const png = job.lossless || transparent;
+  return proxy<Omit<Master, keyof Size>>({
+    extension: png ? 'png' : 'jpg',
+    async encode(size) {
+      const { canvas } = reduce(image, size);
+      const type = png ? 'image/png' : 'image/jpeg';
+      try {
+        const blob = await canvas.convertToBlob({ type, quality: JPEG_QUALITY / 100 });
+        const bytes = new Uint8Array(await blob.arrayBuffer());
+        return transfer(bytes, [bytes.buffer]);
+      } finally {
+        discard(canvas);
+      }
+    },
+    close: () => discard(image),
+  });
+}
+
+export type Adopt = typeof adopt;
+expose(adopt);

@@ -29,22 +29,24 @@ export interface Reader {
 
 export interface Conversion {
   type: ImageType;
-  /** One copy is made for each, never enlarged. The largest comes first. */
-  longSides: number[];
+  /** No copy will be larger, so the decoder may reduce the picture to this. */
+  longSide: number;
   /** Use PNG even when every pixel is opaque. */
   lossless: boolean;
 }
 
-export interface EncodedImage extends Size {
+/** A decoded picture, from which upright sRGB copies without metadata are made. */
+export interface Master extends Size {
   extension: 'jpg' | 'png';
-  bytes: Uint8Array;
+  encode(size: Size): Promise<Uint8Array>;
+  close(): void;
 }
 
 /** What differs between a phone and a browser. */
 export interface Codec {
   open(content: Content): Reader;
-  /** Decodes once, into upright sRGB copies without metadata. Null if the file does not decode. */
-  convert(content: Content, conversion: Conversion): Promise<EncodedImage[] | null>;
+  /** Null if the file does not decode. */
+  decode(content: Content, conversion: Conversion): Promise<Master | null>;
   /** Makes temporary content out of bytes. */
   hold(bytes: Uint8Array): Promise<Content>;
   /** Deletes temporary content. Never touches a file that is not the app's own. */

@@ -7,7 +7,7 @@ import type { Driver } from '@/services/database/database';
 import { imageStore } from '@/services/images';
 import { blobContent } from '@/services/images/blobContent';
 import { inThisThread } from '@/render/offload';
-import { skiaCopies } from '@/services/images/skiaCopies';
+import { skiaMaster } from '@/services/images/skiaMaster';
 import type { Codec } from '@/services/images/types';
 import { settingsStore } from '@/services/settings';
 import { Faults } from './faults';
@@ -35,8 +35,8 @@ export function incomingFile(bytes: Uint8Array | string, name = 'photo.jpg'): In
 const skiaCodec: Codec = {
   ...blobContent,
   hold: async (bytes) => incomingFile(bytes).content,
-  convert: async (content, conversion) =>
-    skiaCopies(new Uint8Array(await (content as Blob).arrayBuffer()), conversion, inThisThread),
+  decode: async (content, { lossless }) =>
+    skiaMaster(new Uint8Array(await (content as Blob).arrayBuffer()), lossless, inThisThread),
 };
 
 export async function createTestStorage(given: Partial<Device> = {}): Promise<TestStorage> {

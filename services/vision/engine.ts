@@ -8,7 +8,8 @@ import type { Mask } from '@/domain/ports';
 import type { Offload } from '@/render/offload';
 import { Skia } from '@/render/skia';
 import { cutoutsOfCoverage, cutoutsOfPredictions, type Predictions } from './cutouts';
-import { framePhoto, type Frame } from './skiaPixels';
+import { framePhoto } from './framePhoto';
+import type { Frame } from './frames';
 
 /** Runs one model at a time. */
 export interface ModelRunner {
@@ -23,7 +24,7 @@ export function createEngine(models: ModelList, runner: ModelRunner, offload: Of
     preload: () => runner.preload(models.fine ? [models.rough, models.fine] : [models.rough]),
 
     async framePhoto(file: Uint8Array, frames: Frame[]) {
-      const framed = await offload(framePhoto, Skia, file, frames);
+      const framed = await framePhoto(file, frames, offload);
       if (!framed) throw new Failure('damagedImage');
       return framed;
     },

@@ -19,7 +19,7 @@ async function cutOut(
   engine: Engine,
   models: ModelList,
   file: Uint8Array,
-  { lowMemory, signal, onRoughMask }: SegmentOptions,
+  { lowMemory, signal, onRoughMask, giveWay }: SegmentOptions,
 ): Promise<Cutout[]> {
   const fineModel = lowMemory ? undefined : models.fine;
   const used = fineModel ? [fineModel, models.rough] : [models.rough];
@@ -34,6 +34,8 @@ async function cutOut(
   const worthShowing = await engine.hasSubject(rough, models.rough.subject);
   throwIfAborted(signal);
   if (worthShowing) onRoughMask(rough);
+  await giveWay?.();
+  throwIfAborted(signal);
 
   const fine = fineModel ? await engine.predict('fine', large.pixels) : null;
   throwIfAborted(signal);

@@ -2,30 +2,14 @@
 
 import type { Size } from '@/domain/geometry';
 import type { Pixels } from '@/domain/mask/model';
-import { coverageOf } from '@/domain/mask/transparency';
 import type { Mask } from '@/domain/ports';
 import { AlphaType, BlendMode, ColorType, FilterMode, MipmapMode } from '@/render/skia';
 import type { SkImage, Skia } from '@/render/skia';
+import { framesOf, type Easel, type Frame, type FramedPhoto } from './frames';
 
 /** An argument, because a worklet captures its imports before the browser has loaded Skia. */
 export type SkiaApi = typeof Skia;
 
-/** A model's square, which the photo is stretched over or fitted into. */
-export interface Frame {
-  side: number;
-  fit: 'stretch' | 'contain';
-}
-
-export interface FramedPhoto {
-  /** Opaque. */
-  pixels: Pixels;
-  coverage: Mask | null;
-}
-
-// Both white and black items stand out from it.
-const BACKDROP = '#808080';
-
-/** Draws the image over a new one of this size, above the backdrop if there is one. */
 function redraw(skia: SkiaApi, image: SkImage, size: Size, backdrop?: string): SkImage {
   const surface = skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error('No memory for a surface');
@@ -49,24 +33,6 @@ function redraw(skia: SkiaApi, image: SkImage, size: Size, backdrop?: string): S
   }
 }
 
-/** Halves each side until bilinear sampling skips no pixel. Mipmaps cannot treat the sides apart. */
-function resize(skia: SkiaApi, image: SkImage, size: Size): SkImage {
-  const towards = (from: number, to: number) => Math.max(to, Math.ceil(from / 2));
-  let current = image;
-  do {
-    const previous = current;
-    try {
-      current = redraw(skia, previous, {
-        width: towards(previous.width(), size.width),
-        height: towards(previous.height(), size.height),
-      });
-    } finally {
-      if (previous !== image) previous.dispose();
-    }
-  } while (current.width() !== size.width || current.height() !== size.height);
-  return current;
-}
-
 function readPixels(image: SkImage): Pixels {
   const size = { width: image.width(), height: image.height() };
   const layout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
@@ -75,38 +41,24 @@ function readPixels(image: SkImage): Pixels {
   return { ...size, data: data as Uint8Array };
 }
 
-function sizeInFrame(image: SkImage, { side, fit }: Frame): Size {
-  if (fit === 'stretch') return { width: side, height: side };
-  const scale = side / Math.max(image.width(), image.height());
-  return {
-    width: Math.max(1, Math.round(image.width() * scale)),
-    height: Math.max(1, Math.round(image.height() * scale)),
-  };
-}
-
-/** Decodes once, for frames from large to small. Null when the bytes are no image. */
-export function framePhoto(skia: SkiaApi, file: Uint8Array, frames: Frame[]): FramedPhoto[] | null {
+/** Null when the bytes are no image. */
+export function frameWithSkia(
+  skia: SkiaApi,
+  file: Uint8Array,
+  frames: Frame[],
+): FramedPhoto[] | null {
   // Skia ignores a view's offset.
   const encoded = skia.Data.fromBytes(file.slice());
   const photo = skia.Image.MakeImageFromEncoded(encoded);
   encoded.dispose();
   if (!photo) return null;
-  const images = [photo];
-  try {
-    const opaque = photo.getImageInfo().alphaType === AlphaType.Opaque;
-    for (const frame of frames) {
-      images.push(resize(skia, images[images.length - 1], sizeInFrame(photo, frame)));
-    }
-    return images.slice(1).map((image) => {
-      const pixels = readPixels(image);
-      if (opaque) return { pixels, coverage: null };
-      const flat = redraw(skia, image, pixels, BACKDROP);
-      images.push(flat);
-      return { pixels: readPixels(flat), coverage: coverageOf(pixels) };
-    });
-  } finally {
-    images.forEach((image) => image.dispose());
-  }
+  const easel: Easel<SkImage> = {
+    sizeOf: (image) => ({ width: image.width(), height: image.height() }),
+    redraw: (image, size, backdrop) => redraw(skia, image, size, backdrop),
+    read: readPixels,
+    discard: (image) => image.dispose(),
+  };
+  return framesOf(easel, photo, photo.getImageInfo().alphaType === AlphaType.Opaque, frames);
 }
 
 /** A PNG whose alpha is the mask. */

@@ -22,7 +22,7 @@ export type WipeDirection = 'ltr' | 'rtl' | 'none';
 export function startPaintLoop(
   app: App,
   stage: StageStore,
-  wipeDirection: WipeDirection,
+  wipeDirection: () => WipeDirection,
   show: (picture: SkPicture) => void,
 ): () => void {
   const { editor, ledger, removal, catalog, services } = app;
@@ -51,7 +51,7 @@ export function startPaintLoop(
     const sheet = await composeSheet(app, shelf, project, size, view);
     if (stopped || editor.store.getState().projectId !== projectId) return sheet.picture.dispose();
 
-    if (last?.waiting && sheet.cutout === 'final' && wipeDirection !== 'none') {
+    if (last?.waiting && sheet.cutout === 'final' && wipeDirection() !== 'none') {
       endWipe();
       wipe = { before: last.sheet.picture, startedAt: performance.now() };
     } else {
@@ -72,11 +72,13 @@ export function startPaintLoop(
           width: scene.size.width * scale,
           height: scene.size.height * scale,
         };
-        if (wipe) paintWipe(canvas, wipe.before, rect, progress, wipeDirection === 'rtl');
+        if (wipe) paintWipe(canvas, wipe.before, rect, progress, wipeDirection() === 'rtl');
         paintMarks(canvas, marksFor(sheet, stage.getState(), editor.store.getState(), project));
       }),
     );
     stage.setState({ shown: { scene, projection, shapes }, cutout, failure: null });
+    // The view draws the picture in the next frame, which is done when the one after it begins.
+    if (cutout === 'rough') requestAnimationFrame(() => requestAnimationFrame(removal.roughShown));
   }
 
   function invalidate(): void {
@@ -100,7 +102,7 @@ export function startPaintLoop(
       const id = editor.store.getState().projectId;
       if (id && projects[id] !== previous.projects[id]) invalidate();
     }),
-    removal.store.subscribe(invalidate),
+    removal.store.subscribe(({ rough }, previous) => rough !== previous.rough && invalidate()),
     catalog.store.subscribe(invalidate),
     editor.store.subscribe(({ projectId }, previous) => {
       if (projectId !== previous.projectId) {

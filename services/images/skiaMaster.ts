@@ -1,6 +1,6 @@
 // The functions marked as worklets can run on another runtime, so Skia reaches them as an argument.
 import { Failure } from '@/domain/failure';
-import { limitSize, type Size } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
 import type { Offload } from '@/render/offload';
 import {
   AlphaType,
@@ -12,7 +12,7 @@ import {
   type SkImage,
 } from '@/render/skia';
 import { hasTransparency } from './transparency';
-import { JPEG_QUALITY, type Conversion, type EncodedImage } from './types';
+import { JPEG_QUALITY, type Master } from './types';
 
 type SkiaApi = typeof Skia;
 
@@ -102,41 +102,28 @@ function encode(skia: SkiaApi, image: SkImage, size: Size, png: boolean): Uint8A
   return bytes;
 }
 
-/** Null when memory runs out. */
-function makeCopies(skia: SkiaApi, encoded: SkImage, sizes: Size[], lossless: boolean) {
-  'worklet';
-  const srgb = toSrgb(skia, encoded);
-  if (!srgb) return null;
-  const png = lossless || srgb.transparent;
-  try {
-    const copies: EncodedImage[] = [];
-    for (const size of sizes) {
-      const bytes = encode(skia, srgb.image, size, png);
-      if (!bytes) return null;
-      copies.push({ ...size, extension: png ? 'png' : 'jpg', bytes });
-    }
-    return copies;
-  } finally {
-    srgb.image.dispose();
-  }
-}
-
-/** `Codec.convert` for a file that Skia can decode. */
-export async function skiaCopies(
+/** `Codec.decode` for a file that Skia can read. */
+export async function skiaMaster(
   bytes: Uint8Array,
-  { longSides, lossless }: Omit<Conversion, 'type'>,
+  lossless: boolean,
   run: Offload,
-): Promise<EncodedImage[] | null> {
+): Promise<Master | null> {
   // This reads only the header; the pixels are decoded where they are first needed.
-  const image = decode(Skia, bytes);
-  if (!image) return null;
-  try {
-    const size = { width: image.width(), height: image.height() };
-    const sizes = longSides.map((longSide) => limitSize(size, longSide));
-    const copies = await run(makeCopies, Skia, image, sizes, lossless);
-    if (!copies) throw new Failure('outOfMemory');
-    return copies;
-  } finally {
-    image.dispose();
-  }
+  const encoded = decode(Skia, bytes);
+  if (!encoded) return null;
+  const srgb = await run(toSrgb, Skia, encoded).finally(() => encoded.dispose());
+  if (!srgb) throw new Failure('outOfMemory');
+  const { image, transparent } = srgb;
+  const png = lossless || transparent;
+  return {
+    width: image.width(),
+    height: image.height(),
+    extension: png ? 'png' : 'jpg',
+    async encode(size) {
+      const copy = await run(encode, Skia, image, size, png);
+      if (!copy) throw new Failure('outOfMemory');
+      return copy;
+    },
+    close: () => image.dispose(),
+  };
 }

@@ -1,0 +1,1 @@
+export { SkiaPictureView as PictureView } from '@shopify/react-native-skia';

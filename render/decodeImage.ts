@@ -1,0 +1,1 @@
+export { decodeWithSkia as decodeImage } from './decode';
