@@ -33,3 +33,13 @@ test.each([
   });
   expect(kinds.join('')).toBe(expected);
 });
+
+test('a single pixel is found wherever it is in a row of any length', () => {
+  for (let width = 1; width <= 13; width++) {
+    for (let at = 0; at < width; at++) {
+      const row = '#'.padStart(at + 1, '.').padEnd(width, '.');
+      const { x, w } = boundsOf(outlineOf(image(row, ' '.repeat(width))));
+      expect([x, w].map((share) => Math.round(share * width))).toEqual([at, 1]);
+    }
+  }
+});

@@ -115,6 +115,7 @@ export interface Segmenter {
 }
 
 export interface PlateDetector {
+  warmUp(): void;
   detect(imagePath: string): Promise<{ bbox: Box; confidence: number }[]>;
 }
 

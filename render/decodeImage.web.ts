@@ -7,18 +7,22 @@ import { scoped } from './scope';
 
 const LAYOUT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
 
+function takePixels(bitmap: ImageBitmap) {
+  try {
+    return pixelsIn(bitmap);
+  } finally {
+    discard(bitmap);
+  }
+}
+
 export async function decodeImage(file: Uint8Array, offload: Offload): Promise<Decoded> {
   // A canvas hands out no premultiplied pixels, which only an opaque photo can do without.
   const bitmap = isJpeg(file) && (await openBitmap(file));
   if (!bitmap) return decodeWithSkia(file, offload);
-  try {
-    const { width, height, data } = pixelsIn(bitmap);
-    const image = scoped((own) =>
-      Skia.Image.MakeImage({ width, height, ...LAYOUT }, own(Skia.Data.fromBytes(data)), width * 4),
-    );
-    if (!image) throw new Failure('outOfMemory');
-    return { image, opaque: true, dispose: () => image.dispose() };
-  } finally {
-    discard(bitmap);
-  }
+  const { width, height, data } = takePixels(bitmap);
+  const image = scoped((own) =>
+    Skia.Image.MakeImage({ width, height, ...LAYOUT }, own(Skia.Data.fromBytes(data)), width * 4),
+  );
+  if (!image) throw new Failure('outOfMemory');
+  return { image, opaque: true, dispose: () => image.dispose() };
 }

@@ -2,7 +2,7 @@ import { Failure } from '@/domain/failure';
 import { boxOfSize, type Box, type Size } from '@/domain/geometry';
 import type { Pixels } from '@/domain/mask/model';
 import type { Colour } from '@/domain/project';
-import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode } from '@/render/skia';
+import { AlphaType, ClipOp, ColorType, FilterMode, MipmapMode, Skia, TileMode } from '@/render/skia';
 import type { SkCanvas, SkColorFilter, SkImage, SkPaint, SkRect, SkShader } from '@/render/skia';
 import { scoped, type Own } from './scope';
 
@@ -51,8 +51,10 @@ export function drawnImage(size: Size, draw: (canvas: SkCanvas, own: Own) => voi
   });
 }
 
-export function blurred(image: SkImage, sigma: number): SkImage {
+/** Clear outside the box, which is in pixels. */
+export function blurred(image: SkImage, sigma: number, box = boxOfSize(sizeOf(image))): SkImage {
   return drawnImage(sizeOf(image), (canvas, own) => {
+    canvas.clipRect(rectOf(box), ClipOp.Intersect, false);
     const paint = own(Skia.Paint());
     paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp)));
     canvas.drawImage(image, 0, 0, paint);

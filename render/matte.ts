@@ -1,4 +1,4 @@
-import type { Box } from '@/domain/geometry';
+import { boundsOf, cornersOf, growBox, scaleBox, type Box } from '@/domain/geometry';
 import { cellsOf } from '@/domain/outlineCells';
 import { BlendMode, Skia } from '@/render/skia';
 import type { SkCanvas, SkImage, SkPaint, SkPath, SkShader } from '@/render/skia';
@@ -116,13 +116,22 @@ export function smoothMatte(mask: SkImage): Matte {
   });
 }
 
+function extentOf({ solid, rim }: Matte): Box {
+  const corners = [solid, rim].flatMap((path) => {
+    const { x, y, width, height } = path.getBounds();
+    return width > 0 ? cornersOf({ x, y, w: width, h: height }) : [];
+  });
+  return corners.length > 0 ? boundsOf(corners) : UNIT_BOX;
+}
+
 /** Erodes by `edgePx`, then feathers. */
 export function refineEdge(coverage: Matte, edgePx: number): Matte {
   return scoped((own) => {
     const crisp = own(ramped(coverage, MATTE_RAMP));
     const shape = edgePx >= HALVE_FROM_PX ? own(reduced(crisp, 2)) : crisp;
     const depth = (edgePx * Math.max(shape.width(), shape.height())) / MASK_SIDE;
-    const eroded = own(ramped(own(matteOf(blurred(shape, depth / ERODE_SIGMAS))), ERODE_RAMP));
-    return matteOf(blurred(eroded, depth * FEATHER_SHARE));
+    const reach = growBox(scaleBox(extentOf(coverage), sizeOf(shape)), depth);
+    const soft = own(matteOf(blurred(shape, depth / ERODE_SIGMAS, reach)));
+    return matteOf(blurred(own(ramped(soft, ERODE_RAMP)), depth * FEATHER_SHARE, reach));
   });
 }

@@ -157,3 +157,13 @@ test('a thumbnail is reduced, keeps its transparency and gets a new name', async
   expect(await sharp(disk.get(path)).metadata()).toMatchObject({ width: 480, height: 360 });
   expect(await pixelAt(disk.get(path)!, 9, 9)).toEqual(near([255, 0, 0, 128]));
 });
+
+test.each([
+  [4032, 96, { width: 2016, height: 48 }],
+  [3000, 150, { width: 2048, height: 102 }],
+])('the preview of %d×%d is its half only if that is near the limit', async (width, height, size) => {
+  const { images, files } = await createTestStorage();
+  const file = incomingFile(await flat(width, height, '#336699').jpeg().toBuffer());
+  const { previewPath } = await images.importPhoto(file, 'p');
+  expect(await sharp(await files.read(previewPath)).metadata()).toMatchObject(size);
+});

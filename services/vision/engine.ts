@@ -21,7 +21,8 @@ export interface ModelRunner {
 /** The pipeline's slow steps. They take and give plain data, so a worker can stand behind them. */
 export function createEngine(models: ModelList, runner: ModelRunner, offload: Offload) {
   return {
-    preload: () => runner.preload(models.fine ? [models.rough, models.fine] : [models.rough]),
+    preload: (roles: (keyof ModelList)[]) =>
+      runner.preload(roles.flatMap((role) => models[role] ?? [])),
 
     async framePhoto(file: Uint8Array, frames: Frame[]) {
       const framed = await framePhoto(file, frames, offload);

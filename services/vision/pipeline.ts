@@ -45,7 +45,14 @@ async function cutOut(
 export function createPipeline({ models, withEngine, files, newId }: Parts): Vision {
   // The model runtimes have no lock, and two runs at once would double the memory.
   const queue = pLimit(1);
-  const enqueue: EngineHost = (job) => queue(() => withEngine(job));
+  let jobs = 0;
+  const enqueue: EngineHost = (job) => {
+    jobs++;
+    return queue(() => withEngine(job)).finally(() => jobs--);
+  };
+  // A model that cannot load fails the run that needs it, where the seller can retry.
+  const preload = (roles: (keyof ModelList)[]) =>
+    enqueue((engine) => engine.preload(roles)).catch(() => {});
 
   /** Writes every mask or none. */
   async function store(cutouts: Cutout[], { maskFolder, signal }: SegmentOptions) {
@@ -65,8 +72,10 @@ export function createPipeline({ models, withEngine, files, newId }: Parts): Vis
   return {
     segmenter: {
       warmUp() {
-        // A model that cannot load fails the run that needs it, where the seller can retry.
-        enqueue((engine) => engine.preload()).catch(() => {});
+        // A photo that has come meanwhile does not wait for the large model to load.
+        void preload(['rough']).then(() => {
+          if (jobs === 0) void preload(['rough', 'fine']);
+        });
       },
       async segment(imagePath, options) {
         const run = enqueue(async (engine) => {
@@ -77,6 +86,7 @@ export function createPipeline({ models, withEngine, files, newId }: Parts): Vis
       },
     },
     plateDetector: {
+      warmUp: () => void preload(['text']),
       detect: (imagePath) =>
         enqueue(async (engine) => {
           const frame = { side: models.text.input.side, fit: 'contain' as const };

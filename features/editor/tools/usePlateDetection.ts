@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components';
 import { useApp } from '@/context/AppContext';
@@ -13,6 +13,7 @@ export function usePlateDetection({ id, source }: Project) {
   const [detecting, setDetecting] = useState(false);
   const [found, setFound] = useState<number | null>(null);
   const stillOpen = () => editor.store.getState().projectId === id;
+  useEffect(() => services.plateDetector.warmUp(), [services]);
 
   async function detect() {
     if (!stillOpen()) return;
