@@ -2,7 +2,15 @@ import { Failure } from '@/domain/failure';
 import { boxOfSize, type Box, type Size } from '@/domain/geometry';
 import type { Pixels } from '@/domain/mask/model';
 import type { Colour } from '@/domain/project';
-import { AlphaType, ClipOp, ColorType, FilterMode, MipmapMode, Skia, TileMode } from '@/render/skia';
+import {
+  AlphaType,
+  ClipOp,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+} from '@/render/skia';
 import type { SkCanvas, SkColorFilter, SkImage, SkPaint, SkRect, SkShader } from '@/render/skia';
 import { scoped, type Own } from './scope';
 

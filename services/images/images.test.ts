@@ -161,9 +161,12 @@ test('a thumbnail is reduced, keeps its transparency and gets a new name', async
 test.each([
   [4032, 96, { width: 2016, height: 48 }],
   [3000, 150, { width: 2048, height: 102 }],
-])('the preview of %d×%d is its half only if that is near the limit', async (width, height, size) => {
-  const { images, files } = await createTestStorage();
-  const file = incomingFile(await flat(width, height, '#336699').jpeg().toBuffer());
-  const { previewPath } = await images.importPhoto(file, 'p');
-  expect(await sharp(await files.read(previewPath)).metadata()).toMatchObject(size);
-});
+])(
+  'the preview of %d×%d is its half only if that is near the limit',
+  async (width, height, size) => {
+    const { images, files } = await createTestStorage();
+    const file = incomingFile(await flat(width, height, '#336699').jpeg().toBuffer());
+    const { previewPath } = await images.importPhoto(file, 'p');
+    expect(await sharp(await files.read(previewPath)).metadata()).toMatchObject(size);
+  },
+);

@@ -79,6 +79,30 @@ test('on a full disk an import says so, leaves nothing, and works later', async 
   await expectBall(page);
 });
 
+test('a disk that fills after the editor has opened returns to Home and leaves nothing', async ({
+  page,
+}) => {
+  await openApp(page);
+  const disk = await page.evaluateHandle(() => {
+    const { promise: filled, resolve: fill } = Promise.withResolvers<void>();
+    const { createWritable } = FileSystemFileHandle.prototype;
+    FileSystemFileHandle.prototype.createWritable = async function () {
+      if (!this.name.startsWith('source')) return createWritable.call(this);
+      await filled;
+      throw new DOMException('No space', 'QuotaExceededError');
+    };
+    return { fill };
+  });
+  await importPhoto(page, await oneBall());
+  await expectBall(page);
+  await disk.evaluate(({ fill }) => fill());
+
+  await expectToast(page, 'Not enough storage');
+  await expect(page.getByTestId('stage')).toBeHidden();
+  await expect(tiles(page)).toHaveCount(0);
+  expect(await projectPaths(page)).toEqual([]);
+});
+
 test('on a full disk an edit is reported, and is saved once there is room', async ({ page }) => {
   await openApp(page);
   // The database's worker is among those that start with the page.
