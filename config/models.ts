@@ -33,7 +33,7 @@ export const MODELS: ModelList = {
   fine: {
     file: 'isnet.tflite',
     asset: () => require('@/assets/models/isnet.tflite'),
-    input: { side: 896, channels: 'rgb', white: 255, mean: [0.5, 0.5, 0.5], deviation: [1, 1, 1] },
+    input: { side: 1024, channels: 'rgb', white: 255, mean: [0.5, 0.5, 0.5], deviation: [1, 1, 1] },
     subject: { probability: 0.9, share: 0.002 },
   },
   text: {

@@ -1,9 +1,9 @@
 """Converts the app's models from ONNX to TFLite, and checks each against onnxruntime."""
 
 import argparse
+import copy
 import sys
 from dataclasses import dataclass
-from importlib.resources import files
 from pathlib import Path
 from typing import Literal
 
@@ -13,23 +13,19 @@ import onnxruntime
 import tensorflow as tf
 from PIL import Image
 
+import photos
+import sensitivity
 import sources
+from factorise import factorise
 from graph import Array, Hooks, replay, set_input_side
 from quantise import Int8
 
 ASSETS = Path(__file__).resolve().parents[2] / "assets" / "models"
-# Sample photos that ship with scikit-image.
-PHOTOS = files("skimage.data")
-CALIBRATION_PHOTOS = [
-    "astronaut.png",
-    "camera.png",
-    "chelsea.png",
-    "coffee.png",
-    "coins.png",
-    "motorcycle_left.png",
-    "rocket.jpg",
-]
-PARITY_PHOTOS = ["motorcycle_right.png", "clock_motion.png", "page.png"]
+SENSITIVITY_PHOTOS = 80
+# The sample photos are no larger, and sensitivities and ranges hold at any size.
+CALIBRATION_SIDE = 512
+# The most that factorising may move a mask, in mean probability.
+MAX_DRIFT = 0.03
 
 type Triple = tuple[float, float, float]
 IMAGENET: tuple[Triple, Triple] = ((0.485, 0.456, 0.406), (0.229, 0.224, 0.225))
@@ -43,26 +39,44 @@ class Recipe:
     precision: Literal["float32", "float16", "int8"]
     tolerance: float
     """The largest mean difference in probability from onnxruntime, on any one photo."""
+    work: float | None = None
+    """The share of its convolutions' work that factorising leaves."""
 
 
 RECIPES = {
-    "u2netp": Recipe(sources.U2NETP, 256, IMAGENET, "float32", 1e-5),
-    "isnet": Recipe(sources.ISNET, 896, ((0.5, 0.5, 0.5), (1, 1, 1)), "int8", 1e-2),
+    "u2netp": Recipe(sources.U2NETP, 256, IMAGENET, "float32", 1e-5, work=0.4),
+    "isnet": Recipe(sources.ISNET, 1024, ((0.5, 0.5, 0.5), (1, 1, 1)), "int8", 1e-2, work=0.5),
     "ppocr-det": Recipe(sources.PPOCR, 960, IMAGENET, "float16", 1e-3),
 }
 
 
-def load_photo(name: str, recipe: Recipe) -> Array:
-    size = (recipe.side, recipe.side)
-    photo = Image.open(str(PHOTOS / name)).convert("RGB").resize(size, Image.Resampling.BILINEAR)
+def to_tensor(photo: Image.Image, recipe: Recipe) -> Array:
     mean, deviation = recipe.mean_and_deviation
     return np.asarray([(np.asarray(photo) / 255 - mean) / deviation], np.float32)
 
 
-def convert(graph: onnx.GraphProto, recipe: Recipe) -> bytes:
+def at_side(model: onnx.ModelProto, side: int) -> onnx.ModelProto:
+    resized = copy.deepcopy(model)
+    set_input_side(resized.graph, side)
+    return resized
+
+
+def lighten(original: onnx.ModelProto, recipe: Recipe) -> onnx.ModelProto:
+    lighter = copy.deepcopy(original)
+    if recipe.work:
+        side = min(recipe.side, CALIBRATION_SIDE)
+        samples = (to_tensor(p, recipe) for p in photos.variations(SENSITIVITY_PHOTOS, side))
+        layers = sensitivity.measure(at_side(original, side).graph, samples)
+        factorise(lighter.graph, layers, recipe.work)
+    return lighter
+
+
+def convert(model: onnx.ModelProto, recipe: Recipe) -> bytes:
     hooks = Hooks()
     if recipe.precision == "int8":
-        hooks = Int8(graph, (load_photo(name, recipe) for name in CALIBRATION_PHOTOS))
+        samples = (to_tensor(photos.load(n, CALIBRATION_SIDE), recipe) for n in photos.CALIBRATION)
+        hooks = Int8(at_side(model, CALIBRATION_SIDE).graph, samples)
+    graph = at_side(model, recipe.side).graph
     function = tf.function(lambda image: replay(graph, image, hooks), autograph=False)
     traced = function.get_concrete_function(tf.TensorSpec([1, recipe.side, recipe.side, 3]))
     converter = tf.lite.TFLiteConverter.from_concrete_functions([traced], tf.Module())
@@ -73,14 +87,15 @@ def convert(graph: onnx.GraphProto, recipe: Recipe) -> bytes:
     return bytes(converter.convert())
 
 
-def parity_error(original: onnx.ModelProto, converted: bytes, recipe: Recipe) -> float:
-    session = onnxruntime.InferenceSession(original.SerializeToString())
+def difference(model: onnx.ModelProto, converted: bytes, recipe: Recipe) -> float:
+    """From onnxruntime, in mean probability, on the photo where it is largest."""
+    session = onnxruntime.InferenceSession(at_side(model, recipe.side).SerializeToString())
     interpreter = tf.lite.Interpreter(model_content=converted, num_threads=2)
     interpreter.allocate_tensors()
     errors = []
-    for name in PARITY_PHOTOS:
-        photo = load_photo(name, recipe)
-        expected = session.run(None, {original.graph.input[0].name: photo.transpose(0, 3, 1, 2)})
+    for name in photos.PARITY:
+        photo = to_tensor(photos.load(name, recipe.side), recipe)
+        expected = session.run(None, {model.graph.input[0].name: photo.transpose(0, 3, 1, 2)})
         interpreter.set_tensor(interpreter.get_input_details()[0]["index"], photo)
         interpreter.invoke()
         actual = interpreter.get_tensor(interpreter.get_output_details()[0]["index"])
@@ -98,13 +113,14 @@ def main() -> None:
     for name in arguments.models or RECIPES:
         recipe = RECIPES[name]
         original = onnx.load_from_string(sources.fetch(recipe.source))
-        set_input_side(original.graph, recipe.side)
-        converted = convert(original.graph, recipe)
-        error = parity_error(original, converted, recipe)
-        if not error <= recipe.tolerance:
-            raise SystemExit(f"{name}: differs from onnxruntime by {error:.2g}")
+        lighter = lighten(original, recipe)
+        converted = convert(lighter, recipe)
+        error, drift = (difference(model, converted, recipe) for model in (lighter, original))
+        report = f"differs from onnxruntime by {error:.2g}, from the original by {drift:.2g}"
+        if not (error <= recipe.tolerance and drift <= MAX_DRIFT):
+            raise SystemExit(f"{name}: {report}")
         (arguments.out / f"{name}.tflite").write_bytes(converted)
-        print(f"{name}: {len(converted) / 1e6:.1f} MB, differs from onnxruntime by {error:.2g}")
+        print(f"{name}: {len(converted) / 1e6:.1f} MB, {report}")
 
 
 if __name__ == "__main__":

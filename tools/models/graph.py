@@ -20,13 +20,13 @@ class Hooks:
     def activation(self, name: str, tensor: tf.Tensor) -> tf.Tensor:
         return tensor
 
-    def kernel(self, weights: Array) -> Value:
-        return weights
+    def convolve(self, x: tf.Tensor, kernel: Value, options: Attributes) -> tf.Tensor:
+        return tf.raw_ops.Conv2D(input=x, filter=kernel, **options)
 
 
 def replay(graph: onnx.GraphProto, image: tf.Tensor, hooks: Hooks) -> tf.Tensor:
     """Returns the graph's first output for `image`."""
-    values: dict[str, Value] = {w.name: _constant(w) for w in graph.initializer}
+    values: dict[str, Value] = {w.name: constant(w) for w in graph.initializer}
     values[graph.input[0].name] = hooks.activation(graph.input[0].name, image)
     for node in live_nodes(graph):
         inputs = [values[name] for name in node.input if name]
@@ -47,7 +47,7 @@ def set_input_side(graph: onnx.GraphProto, side: int) -> None:
         sizes = producers[resize.input[-1]]
         if sizes.op_type == "Concat" and producers[sizes.input[1]].op_type == "Constant":
             target = producers[sizes.input[1]].attribute[0].t
-            target.CopyFrom(numpy_helper.from_array(_constant(target) * side // baked_side))
+            target.CopyFrom(numpy_helper.from_array(constant(target) * side // baked_side))
     # Recorded shapes describe the old size.
     del graph.value_info[:]
     del graph.output[1:]
@@ -71,7 +71,7 @@ def live_nodes(graph: onnx.GraphProto) -> list[onnx.NodeProto]:
     return list(ordered.values())
 
 
-def _constant(tensor: onnx.TensorProto) -> Array:
+def constant(tensor: onnx.TensorProto) -> Array:
     array: Array = numpy_helper.to_array(tensor)
     return array.astype(np.float32) if array.dtype == np.float16 else array
 
@@ -79,7 +79,7 @@ def _constant(tensor: onnx.TensorProto) -> Array:
 def _fold(op: str, inputs: list[Value], attributes: Attributes) -> Array:
     match op:
         case "Constant":
-            return _constant(attributes["value"])
+            return constant(attributes["value"])
         case "Shape":
             batch, height, width, channels = inputs[0].shape
             return np.array([batch, channels, height, width])
@@ -158,8 +158,7 @@ def _convolve(inputs: list[Value], attributes: Attributes, hooks: Hooks) -> tf.T
         kernel = weights.transpose(2, 3, 0, 1)
         y = tf.raw_ops.DepthwiseConv2dNative(input=x, filter=kernel, **options)
     else:
-        kernel = hooks.kernel(weights.transpose(2, 3, 1, 0))
-        y = tf.raw_ops.Conv2D(input=x, filter=kernel, **options)
+        y = hooks.convolve(x, weights.transpose(2, 3, 1, 0), options)
     return tf.nn.bias_add(y, bias[0]) if bias else y
 
 

@@ -6,7 +6,7 @@ import numpy as np
 import onnx
 import tensorflow as tf
 
-from graph import Array, Hooks, Value, live_nodes, replay
+from graph import Array, Attributes, Hooks, Value, live_nodes, replay
 
 # One corner activation reaches several hundred where about 10 is normal. Left in, it would
 # take all 256 steps; outside the range it saturates, which does no harm.
@@ -53,11 +53,12 @@ class Int8(Hooks):
             return tensor
         return tf.quantization.fake_quant_with_min_max_args(tensor, *self.ranges[self.groups[name]])
 
-    def kernel(self, weights: Array) -> Value:
-        reach = np.maximum(np.abs(weights).max(axis=(0, 1, 2)), 1e-6)
-        return tf.quantization.fake_quant_with_min_max_vars_per_channel(
-            weights, -reach, reach, narrow_range=True
+    def convolve(self, x: tf.Tensor, kernel: Value, options: Attributes) -> tf.Tensor:
+        reach = np.maximum(np.abs(kernel).max(axis=(0, 1, 2)), 1e-6)
+        stepped = tf.quantization.fake_quant_with_min_max_vars_per_channel(
+            kernel, -reach, reach, narrow_range=True
         )
+        return super().convolve(x, stepped, options)
 
 
 def _range_groups(graph: onnx.GraphProto) -> dict[str, str]:
