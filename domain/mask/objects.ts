@@ -21,7 +21,7 @@ export interface MaskObject {
 }
 
 /** The rough mask's mean probability under a piece of the fine one. */
-function roughSupport(piece: Piece, fine: Mask, rough: Mask): number {
+export function roughSupport(piece: Piece, fine: Mask, rough: Mask): number {
   const scaleX = rough.width / fine.width;
   let sum = 0;
   for (const { y, start, end } of piece.runs) {

@@ -26,7 +26,8 @@ interface WeighedRun extends Run {
   peak: number;
 }
 
-function findRuns({ data, width, height }: Mask, floor: number): WeighedRun[] {
+export function runsAbove({ data, width, height }: Mask, probability: number): WeighedRun[] {
+  const floor = Math.floor(probability * 255);
   const runs: WeighedRun[] = [];
   for (let y = 0; y < height; y++) {
     const row = y * width;
@@ -71,6 +72,10 @@ function connectRuns(runs: WeighedRun[]): WeighedRun[][] {
   return Array.from(groups.values());
 }
 
+export function areaOfRuns(runs: Run[]): number {
+  return runs.reduce((total, run) => total + run.end - run.start, 0);
+}
+
 export function boxOfRuns(runs: Run[]): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
   for (const { y, start, end } of runs) {
@@ -84,11 +89,11 @@ export function boxOfRuns(runs: Run[]): Box {
 
 /** The 8-connected pieces of the pixels above `probability`, heaviest first. */
 export function findPieces(mask: Mask, probability: number): Piece[] {
-  return connectRuns(findRuns(mask, Math.floor(probability * 255)))
+  return connectRuns(runsAbove(mask, probability))
     .map((runs) => ({
       runs,
       box: boxOfRuns(runs),
-      area: runs.reduce((total, run) => total + run.end - run.start, 0),
+      area: areaOfRuns(runs),
       mass: runs.reduce((total, run) => total + run.sum, 0) / 255,
       peak: runs.reduce((peak, run) => Math.max(peak, run.peak), 0) / 255,
     }))

@@ -2,7 +2,7 @@
 
 import type { Mask } from '../ports';
 import { SPECK_MASS } from './objects';
-import { boxOfRuns, findPieces, type Piece } from './pieces';
+import { areaOfRuns, boxOfRuns, findPieces, type Piece } from './pieces';
 
 const CORE_PROBABILITY = 0.8;
 /** Of the heaviest core's mass, for a core to be an item. */
@@ -30,7 +30,7 @@ function sliceColumns(piece: Piece, from: number, to: number): Piece {
   const runs = piece.runs
     .map(({ y, start, end }) => ({ y, start: Math.max(start, from), end: Math.min(end, to) }))
     .filter(({ start, end }) => start < end);
-  const area = runs.reduce((total, run) => total + run.end - run.start, 0);
+  const area = areaOfRuns(runs);
   return {
     runs,
     box: boxOfRuns(runs),

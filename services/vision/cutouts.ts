@@ -1,11 +1,11 @@
 'worklet';
 
 import type { Box } from '@/domain/geometry';
-import type { SubjectRule } from '@/domain/mask/model';
+import { mend } from '@/domain/mask/mend';
+import type { Pixels, SubjectRule } from '@/domain/mask/model';
 import { crediblePieces, groupObjects, VISIBLE } from '@/domain/mask/objects';
 import { findPieces, isolate, type Piece } from '@/domain/mask/pieces';
 import { partRows } from '@/domain/mask/rows';
-import { solidify } from '@/domain/mask/solidify';
 import { hasSubject } from '@/domain/mask/subject';
 import { clipToCoverage, isCutOut } from '@/domain/mask/transparency';
 import type { Mask } from '@/domain/ports';
@@ -19,6 +19,8 @@ export interface Cutout {
 export interface Predictions {
   rough: Mask;
   fine: Mask | null;
+  /** As the last model that ran saw it. */
+  photo: Pixels;
   /** The rule of the last model that ran. */
   subject: SubjectRule;
   /** At the size of that model's mask. */
@@ -38,9 +40,9 @@ export function cutoutsOfCoverage(skia: SkiaApi, coverage: Mask): Cutout[] | nul
 }
 
 export function cutoutsOfPredictions(skia: SkiaApi, predictions: Predictions): Cutout[] {
-  const { rough, fine, subject, coverage } = predictions;
+  const { rough, fine, photo, subject, coverage } = predictions;
   if (!hasSubject(fine ?? rough, subject)) return [];
-  const solid = fine ? solidify(fine, rough) : rough;
-  const mask = coverage ? clipToCoverage(solid, coverage) : solid;
+  const mended = fine ? mend(fine, rough, photo) : rough;
+  const mask = coverage ? clipToCoverage(mended, coverage) : mended;
   return encodeObjects(skia, mask, partRows(crediblePieces(mask, rough), mask));
 }

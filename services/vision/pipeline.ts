@@ -39,7 +39,13 @@ async function cutOut(
 
   const fine = fineModel ? await engine.predict('fine', large.pixels) : null;
   throwIfAborted(signal);
-  return engine.cutoutsOfPredictions({ rough, fine, coverage, subject: used[0].subject });
+  return engine.cutoutsOfPredictions({
+    rough,
+    fine,
+    photo: large.pixels,
+    coverage,
+    subject: used[0].subject,
+  });
 }
 
 export function createPipeline({ models, withEngine, files, newId }: Parts): Vision {
