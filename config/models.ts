@@ -1,12 +1,13 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Only Metro can load a model as a module. */
-import type { ModelInput, SubjectRule } from '@/domain/mask/model';
+import type { SubjectRule } from '@/domain/mask/model';
 
 export interface Model {
   /** Its name in assets/models. */
   file: string;
   /** The same file as Metro bundles it: a reference on phones, an address in the browser. */
   asset(): number | string;
-  input: ModelInput;
+  /** It takes a square of RGBA bytes with this side, and gives one byte of probability a pixel. */
+  side: number;
 }
 
 export interface MaskModel extends Model {
@@ -21,24 +22,22 @@ export interface ModelList {
   text: Model;
 }
 
-const IMAGENET = { mean: [0.485, 0.456, 0.406], deviation: [0.229, 0.224, 0.225] } as const;
-
 export const MODELS: ModelList = {
   rough: {
     file: 'u2netp.tflite',
     asset: () => require('@/assets/models/u2netp.tflite'),
-    input: { side: 256, channels: 'rgb', white: 'brightest', ...IMAGENET },
+    side: 256,
     subject: { probability: 0.9, share: 0.005 },
   },
   fine: {
     file: 'isnet.tflite',
     asset: () => require('@/assets/models/isnet.tflite'),
-    input: { side: 1024, channels: 'rgb', white: 255, mean: [0.5, 0.5, 0.5], deviation: [1, 1, 1] },
+    side: 1024,
     subject: { probability: 0.9, share: 0.002 },
   },
   text: {
     file: 'ppocr-det.tflite',
     asset: () => require('@/assets/models/ppocr-det.tflite'),
-    input: { side: 960, channels: 'bgr', white: 255, ...IMAGENET },
+    side: 960,
   },
 };

@@ -71,12 +71,13 @@ export function meanUnder(mask: Mask, runs: Run[]): number {
 
 /**
  * Changes the mask's pixels in place under the cells that are not 0. Each gets the cells' value at
- * its position, from 0 to 1, so that the change has no steps.
+ * its position, from 0 to 1, so that the change has no steps. Pixels below `lowest` are passed by.
  */
 export function adjustUnder(
   { data, width, height }: Mask,
   cells: Mask,
   adjust: (value: number, strength: number) => number,
+  lowest = 1,
 ): void {
   const [scaleX, scaleY] = [cells.width / width, cells.height / height];
   for (const run of runsAbove(cells, 0)) {
@@ -84,8 +85,8 @@ export function adjustUnder(
     for (let y = Math.round(run.y / scaleY); y < Math.round((run.y + 1) / scaleY); y++) {
       const cellY = Math.max(0, (y + 0.5) * scaleY - 0.5);
       for (let x = from, i = y * width + from; x < to; x++, i++) {
-        // Above this a pixel is drawn opaque already.
-        if (data[i] > 240) continue;
+        // Above 240 a pixel is drawn opaque already.
+        if (data[i] > 240 || data[i] < lowest) continue;
         data[i] = adjust(
           data[i],
           sample(cells, Math.max(0, (x + 0.5) * scaleX - 0.5), cellY) / 255,

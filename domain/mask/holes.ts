@@ -130,5 +130,5 @@ export function fillHoles(mask: Mask, { painted, left }: Holes, rough: Mask): vo
   paintRuns(reached, left, rough, 1, 0);
   const filling = { ...reached, data: reached.data.map((on, i) => on && rough.data[i]) };
   // The rough outline is a little wide, so only its upper half counts.
-  adjustUnder(mask, filling, (value, strength) => Math.max(value, (2 * strength - 1) * 255));
+  adjustUnder(mask, filling, (value, strength) => Math.max(value, (2 * strength - 1) * 255), 0);
 }

@@ -46,7 +46,10 @@ function filter(mask: Mask, combine: (a: number, b: number, c: number) => number
 export function solidify(mask: Mask, rough: Mask): void {
   const core = filter(filter(halveByMinimum(rough), Math.min), (a, b, c) => (a + b + c) / 3);
   const weights = core.data.map((depth) => 255 * ramp(depth, SURE));
-  adjustUnder(mask, { ...core, data: weights }, (value, weight) =>
-    Math.max(value, value + weight * (255 * ramp(value, DOUBTFUL) - value)),
+  adjustUnder(
+    mask,
+    { ...core, data: weights },
+    (value, weight) => Math.max(value, value + weight * (255 * ramp(value, DOUBTFUL) - value)),
+    DOUBTFUL.low,
   );
 }

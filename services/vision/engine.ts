@@ -1,8 +1,8 @@
 import type { Model, ModelList } from '@/config/models';
 import { Failure } from '@/domain/failure';
 import type { Pixels, SubjectRule } from '@/domain/mask/model';
+import { toSquare } from '@/domain/mask/square';
 import { hasSubject } from '@/domain/mask/subject';
-import { toMask, toTensor } from '@/domain/mask/tensor';
 import { findWords } from '@/domain/plates/words';
 import type { Mask } from '@/domain/ports';
 import type { Offload } from '@/render/offload';
@@ -15,7 +15,7 @@ import type { Frame } from './frames';
 export interface ModelRunner {
   /** Loads as many of these as the platform can afford to hold, in order. */
   preload(models: Model[]): Promise<void>;
-  run(model: Model, tensor: Float32Array<ArrayBuffer>): Promise<Float32Array>;
+  run(model: Model, rgba: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
 }
 
 /** The pipeline's slow steps. They take and give plain data, so a worker can stand behind them. */
@@ -33,10 +33,10 @@ export function createEngine(models: ModelList, runner: ModelRunner, offload: Of
     async predict(role: keyof ModelList, pixels: Pixels): Promise<Mask> {
       const model = models[role];
       if (!model) throw new Error(`The model list has no ${role} model`);
-      const { side } = model.input;
-      const output = await runner.run(model, await offload(toTensor, pixels, model.input));
-      if (output.length !== side * side) throw new Error(`${model.file} is not ${side} px square`);
-      return offload(toMask, output, side);
+      const { side } = model;
+      const data = await runner.run(model, toSquare(pixels, side));
+      if (data.length !== side * side) throw new Error(`${model.file} is not ${side} px square`);
+      return { width: side, height: side, data };
     },
 
     hasSubject: (mask: Mask, rule: SubjectRule) => offload(hasSubject, mask, rule),

@@ -20,13 +20,13 @@ export function createLiteRtRunner(
     async preload(models) {
       for (const model of models) await load(model);
     },
-    async run(model, values) {
+    async run(model, rgba) {
       const compiled = await load(model);
-      const tensors = [new Tensor(values, [1, model.input.side, model.input.side, 3])];
+      const tensors = [new Tensor(rgba, [1, model.side, model.side, 4])];
       try {
         const [output] = await compiled.run(tensors);
         tensors.push(output);
-        return output.toTypedArray() as Float32Array;
+        return output.toTypedArray() as Uint8Array;
       } finally {
         tensors.forEach((tensor) => tensor.delete());
       }

@@ -16,12 +16,18 @@ const TFLITE_2_17 = {
   RESIZE_BILINEAR: [23, 4],
   PAD: [34, 4],
   MEAN: [40, 3],
+  SUB: [41, 1],
+  DIV: [42, 1],
+  STRIDED_SLICE: [45, 1],
+  CAST: [53, 1],
+  MAXIMUM: [55, 1],
   MINIMUM: [57, 4],
   TRANSPOSE_CONV: [67, 4],
+  REDUCE_MAX: [82, 1],
   RESIZE_NEAREST_NEIGHBOR: [97, 4],
   QUANTIZE: [114, 2],
 };
-const FLOAT32 = 0;
+const [FLOAT32, UINT8] = [0, 3];
 
 /** A table of TFLite's schema.fbs. Fields go by their position in it. */
 function table(buffer, position) {
@@ -56,14 +62,14 @@ describe.each(Object.values(MODELS))('$file', (model) => {
     ).toEqual([]);
   });
 
-  test('takes and gives float32 in the listed shape', () => {
+  test('takes and gives bytes in the listed shape', () => {
     const [graph] = root.tables(2);
     const tensors = graph.tables(0);
     const describeAll = (field) =>
       graph.ints(field).map((i) => [tensors[i].byte(1, FLOAT32), tensors[i].ints(0)]);
-    const { side } = model.input;
-    expect(describeAll(1)).toEqual([[FLOAT32, [1, side, side, 3]]]);
-    expect(describeAll(2)).toEqual([[FLOAT32, [1, side, side, 1]]]);
+    const { side } = model;
+    expect(describeAll(1)).toEqual([[UINT8, [1, side, side, 4]]]);
+    expect(describeAll(2)).toEqual([[UINT8, [1, side, side, 1]]]);
   });
 
   test('is the file that Metro bundles', () => {

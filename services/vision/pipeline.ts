@@ -23,7 +23,7 @@ async function cutOut(
 ): Promise<Cutout[]> {
   const fineModel = lowMemory ? undefined : models.fine;
   const used = fineModel ? [fineModel, models.rough] : [models.rough];
-  const frames = used.map(({ input }) => ({ side: input.side, fit: 'stretch' as const }));
+  const frames = used.map(({ side }) => ({ side, fit: 'stretch' as const }));
   const [large, small = large] = await engine.framePhoto(file, frames);
   const { coverage } = large;
   const own = coverage && (await engine.cutoutsOfCoverage(coverage));
@@ -95,7 +95,7 @@ export function createPipeline({ models, withEngine, files, newId }: Parts): Vis
       warmUp: () => void preload(['text']),
       detect: (imagePath) =>
         enqueue(async (engine) => {
-          const frame = { side: models.text.input.side, fit: 'contain' as const };
+          const frame = { side: models.text.side, fit: 'contain' as const };
           const [{ pixels }] = await engine.framePhoto(await files.read(imagePath), [frame]);
           return findPlates(await engine.findWords(await engine.predict('text', pixels)), pixels);
         }),

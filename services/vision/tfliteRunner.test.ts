@@ -9,8 +9,8 @@ jest.mock('react-native-fast-tflite', () => ({
   async loadTensorflowModel({ url }) {
     mockEvents.push(`load ${url}`);
     return {
-      inputs: [{ shape: [1, 1, 1, 3] }],
-      run: async ([input]) => [input.slice(0, 4)],
+      inputs: [{ shape: [1, 1, 1, 4] }],
+      run: async ([input]) => [input.slice(0, 1)],
       dispose: () => mockEvents.push(`release ${url}`),
     };
   },
@@ -30,19 +30,19 @@ test('uses the preloaded model, and releases it before the next one loads', asyn
   const runner = createTfliteRunner();
   await runner.preload([small, large]);
   await runner.preload([small, large]);
-  expect([...(await runner.run(small, Float32Array.of(7, 8, 9)))]).toEqual([7]);
-  await runner.run(large, new Float32Array(3));
+  expect([...(await runner.run(small, Uint8Array.of(7, 8, 9, 255)))]).toEqual([7]);
+  await runner.run(large, new Uint8Array(4));
   expect(mockEvents).toEqual(ONE_AT_A_TIME);
 });
 
 test('releases a preloaded model that the run does not need', async () => {
   const runner = createTfliteRunner();
   await runner.preload([small]);
-  await runner.run(large, new Float32Array(3));
+  await runner.run(large, new Uint8Array(4));
   expect(mockEvents).toEqual(ONE_AT_A_TIME);
 });
 
 test('refuses an input of the wrong size', async () => {
-  await expect(createTfliteRunner().run(small, new Float32Array(4))).rejects.toThrow('takes 3');
+  await expect(createTfliteRunner().run(small, new Uint8Array(3))).rejects.toThrow('takes 4');
   expect(mockEvents).toEqual(ONE_AT_A_TIME.slice(0, 2));
 });

@@ -27,15 +27,15 @@ export function createTfliteRunner(): ModelRunner {
     async preload([first]) {
       waiting = { file: first.file, interpreter: await take(first) };
     },
-    async run(model, tensor) {
+    async run(model, rgba) {
       const interpreter = await take(model);
       try {
         // An input of the wrong size would be ignored without a word.
         const expected = interpreter.inputs[0].shape.reduce((total, length) => total * length);
-        if (tensor.length !== expected) throw new Error(`${model.file} takes ${expected} values`);
+        if (rgba.length !== expected) throw new Error(`${model.file} takes ${expected} values`);
         // The buffer outlives the interpreter, which never runs again to overwrite it.
-        const [output] = await interpreter.run([tensor.buffer]);
-        return new Float32Array(output);
+        const [output] = await interpreter.run([rgba.buffer]);
+        return new Uint8Array(output);
       } finally {
         interpreter.dispose();
       }

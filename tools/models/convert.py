@@ -18,6 +18,7 @@ import sensitivity
 import sources
 from factorise import factorise
 from graph import Array, Hooks, replay, set_input_side
+from interface import Normalisation, to_bytes, to_rgba
 from quantise import Int8
 
 ASSETS = Path(__file__).resolve().parents[2] / "assets" / "models"
@@ -27,15 +28,14 @@ CALIBRATION_SIDE = 512
 # The most that factorising may move a mask, in mean probability.
 MAX_DRIFT = 0.03
 
-type Triple = tuple[float, float, float]
-IMAGENET: tuple[Triple, Triple] = ((0.485, 0.456, 0.406), (0.229, 0.224, 0.225))
+IMAGENET = (0.485, 0.456, 0.406), (0.229, 0.224, 0.225)
 
 
 @dataclass(frozen=True)
 class Recipe:
     source: sources.Source
     side: int
-    mean_and_deviation: tuple[Triple, Triple]
+    normalisation: Normalisation
     precision: Literal["float32", "float16", "int8"]
     tolerance: float
     """The largest mean difference in probability from onnxruntime, on any one photo."""
@@ -44,15 +44,27 @@ class Recipe:
 
 
 RECIPES = {
-    "u2netp": Recipe(sources.U2NETP, 256, IMAGENET, "float32", 1e-5, work=0.4),
-    "isnet": Recipe(sources.ISNET, 1024, ((0.5, 0.5, 0.5), (1, 1, 1)), "int8", 1e-2, work=0.5),
-    "ppocr-det": Recipe(sources.PPOCR, 960, IMAGENET, "float16", 1e-3),
+    "u2netp": Recipe(
+        sources.U2NETP,
+        256,
+        Normalisation(*IMAGENET, white_is_brightest=True),
+        "float32",
+        1e-5,
+        work=0.4,
+    ),
+    "isnet": Recipe(
+        sources.ISNET, 1024, Normalisation((0.5, 0.5, 0.5), (1, 1, 1)), "int8", 1e-2, work=0.5
+    ),
+    "ppocr-det": Recipe(sources.PPOCR, 960, Normalisation(*IMAGENET, bgr=True), "float16", 1e-3),
 }
 
 
 def to_tensor(photo: Image.Image, recipe: Recipe) -> Array:
-    mean, deviation = recipe.mean_and_deviation
-    return np.asarray([(np.asarray(photo) / 255 - mean) / deviation], np.float32)
+    """Normalises apart from `interface`, so that the parity check covers that too."""
+    wanted = recipe.normalisation
+    values = np.asarray(photo)[..., :: -1 if wanted.bgr else 1]
+    white = max(1, values.max()) if wanted.white_is_brightest else 255
+    return np.asarray([(values / white - wanted.mean) / wanted.deviation], np.float32)
 
 
 def at_side(model: onnx.ModelProto, side: int) -> onnx.ModelProto:
@@ -77,8 +89,12 @@ def convert(model: onnx.ModelProto, recipe: Recipe) -> bytes:
         samples = (to_tensor(photos.load(n, CALIBRATION_SIDE), recipe) for n in photos.CALIBRATION)
         hooks = Int8(at_side(model, CALIBRATION_SIDE).graph, samples)
     graph = at_side(model, recipe.side).graph
-    function = tf.function(lambda image: replay(graph, image, hooks), autograph=False)
-    traced = function.get_concrete_function(tf.TensorSpec([1, recipe.side, recipe.side, 3]))
+    function = tf.function(
+        lambda rgba: to_bytes(replay(graph, recipe.normalisation.apply(rgba), hooks)),
+        autograph=False,
+    )
+    shape = [1, recipe.side, recipe.side, 4]
+    traced = function.get_concrete_function(tf.TensorSpec(shape, tf.uint8))
     converter = tf.lite.TFLiteConverter.from_concrete_functions([traced], tf.Module())
     if recipe.precision != "float32":
         converter.optimizations = [tf.lite.Optimize.DEFAULT]
@@ -94,12 +110,13 @@ def difference(model: onnx.ModelProto, converted: bytes, recipe: Recipe) -> floa
     interpreter.allocate_tensors()
     errors = []
     for name in photos.PARITY:
-        photo = to_tensor(photos.load(name, recipe.side), recipe)
-        expected = session.run(None, {model.graph.input[0].name: photo.transpose(0, 3, 1, 2)})
-        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], photo)
+        photo = photos.load(name, recipe.side)
+        feed = {model.graph.input[0].name: to_tensor(photo, recipe).transpose(0, 3, 1, 2)}
+        expected = np.round(session.run(None, feed)[0] * 255)
+        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], to_rgba(photo))
         interpreter.invoke()
         actual = interpreter.get_tensor(interpreter.get_output_details()[0]["index"])
-        errors.append(np.abs(actual.ravel() - expected[0].ravel()).mean())
+        errors.append(np.abs(actual.ravel() - expected.ravel()).mean() / 255)
     return float(np.max(errors))
 
 
@@ -108,6 +125,7 @@ def main() -> None:
     parser.add_argument("models", nargs="*", choices=list(RECIPES), help="default: all")
     parser.add_argument("--out", type=Path, default=ASSETS, help="default: assets/models")
     arguments = parser.parse_args()
+    onnxruntime.set_default_logger_severity(3)  # It warns of every weight that was replaced.
     sys.setrecursionlimit(10_000)  # The graphs are walked depth first.
     arguments.out.mkdir(parents=True, exist_ok=True)
     for name in arguments.models or RECIPES:
