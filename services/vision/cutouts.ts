@@ -1,12 +1,13 @@
 'worklet';
 
 import type { Box } from '@/domain/geometry';
+import { toCells } from '@/domain/mask/cells';
 import { mend } from '@/domain/mask/mend';
 import type { Pixels, SubjectRule } from '@/domain/mask/model';
 import { crediblePieces, groupObjects, VISIBLE } from '@/domain/mask/objects';
 import { findPieces, isolate, type Piece } from '@/domain/mask/pieces';
 import { partRows } from '@/domain/mask/rows';
-import { hasSubject } from '@/domain/mask/subject';
+import { hasSubject, isCloseUp } from '@/domain/mask/subject';
 import { clipToCoverage, isCutOut } from '@/domain/mask/transparency';
 import type { Mask } from '@/domain/ports';
 import { encodeMask, type SkiaApi } from './skiaPixels';
@@ -41,8 +42,10 @@ export function cutoutsOfCoverage(skia: SkiaApi, coverage: Mask): Cutout[] | nul
 
 export function cutoutsOfPredictions(skia: SkiaApi, predictions: Predictions): Cutout[] {
   const { rough, fine, photo, subject, coverage } = predictions;
-  if (!hasSubject(fine ?? rough, subject)) return [];
-  const mended = fine ? mend(fine, rough, photo) : rough;
-  const mask = coverage ? clipToCoverage(mended, coverage) : mended;
+  const found = hasSubject(fine ?? rough, subject);
+  if (!found && !(fine && isCloseUp(fine, rough))) return [];
+  const mended = fine && found ? mend(fine, rough, photo) : rough;
+  const limits = coverage && (found ? coverage : toCells(coverage, rough));
+  const mask = limits ? clipToCoverage(mended, limits) : mended;
   return encodeObjects(skia, mask, partRows(crediblePieces(mask, rough), mask));
 }
