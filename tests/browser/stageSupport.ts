@@ -27,9 +27,9 @@ export const barPhoto = (fill = '#1838d0') =>
   drawPhoto(`<rect x="340" y="380" width="120" height="40" fill="${fill}"/>`, 'bar.jpg', 800, 800);
 
 /** No mask ever arrives, so none can reframe the picture or write to storage in mid-test. */
-export async function openUncut(page: Page) {
+export async function openUncut(page: Page, fill?: string) {
   await holdRemoval(page);
-  await importPhoto(page, await barPhoto());
+  await importPhoto(page, await barPhoto(fill));
   await expectStored(page);
   await keepBackground(page);
   await glimpse(page, isBlue);
