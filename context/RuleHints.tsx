@@ -18,7 +18,8 @@ interface Props {
 }
 
 /** Each marketplace rule that the next export would break, with its fix. */
-export function RuleHints({ project: { id, composition }, bytes }: Props) {
+export function RuleHints({ project, bytes }: Props) {
+  const { id, composition } = project;
   const { t } = useTranslation();
   const { catalog, editor, exporter, exportChoices } = useApp();
   const { choices, choose } = useExportChoices(id);
@@ -26,7 +27,7 @@ export function RuleHints({ project: { id, composition }, bytes }: Props) {
     presets.find((candidate) => candidate.id === composition.presetId),
   );
   const rules = preset && MARKET_RULES[preset.id];
-  const broken = rules ? brokenRules(rules, composition, choices, bytes) : [];
+  const broken = rules ? brokenRules(rules, project, choices, bytes) : [];
   if (broken.length === 0 && choices.withOverlays) return null;
 
   async function fitWithin(maxBytes: number) {
@@ -55,7 +56,7 @@ export function RuleHints({ project: { id, composition }, bytes }: Props) {
             marketplace: preset?.marketplace,
             limit: formatNumber(limit),
           })}
-          action={{ label: t(`export.rules.fix.${kind}`), onPress: () => apply(fix) }}
+          action={fix && { label: t(`export.rules.fix.${kind}`), onPress: () => apply(fix) }}
         />
       ))}
       {broken.length > 0 && (

@@ -1,6 +1,6 @@
 import { setFrame, type Edit } from './edits';
 import type { ExportChoices } from './exportFile';
-import { TRANSPARENT, WHITE, type Composition } from './project';
+import { TRANSPARENT, WHITE, type Project } from './project';
 import type { Format } from './settings';
 
 /** What a marketplace asks of an image. A missing field means that no rule is known. */
@@ -31,7 +31,8 @@ export interface BrokenRule {
   kind: RuleKind;
   /** The figure that the sentence names. */
   limit?: number;
-  fix: RuleFix;
+  /** Missing when no single tap can meet the rule. */
+  fix?: RuleFix;
 }
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
@@ -42,7 +43,7 @@ const fillTo = (fill: number): RuleFix => ({ edit: setFrame({ paddingPct: (100 -
 /** `bytes` is the file's size, where it has been made. */
 export function brokenRules(
   rules: MarketRules,
-  composition: Composition,
+  { composition, removal }: Pick<Project, 'composition' | 'removal'>,
   choices: ExportChoices,
   bytes = 0,
 ): BrokenRule[] {
@@ -52,7 +53,10 @@ export function brokenRules(
   const fill = 100 - 2 * frame.paddingPct;
   const broken: BrokenRule[] = [];
 
-  if (rules.whiteBackground && !(white && composition.removeBackground)) {
+  const uncut = removal.run === 'failed' && composition.strokes.length === 0;
+  if (rules.whiteBackground && uncut) {
+    broken.push({ kind: 'background' });
+  } else if (rules.whiteBackground && !(white && composition.removeBackground)) {
     const edit: Edit = (current) => ({ ...makeWhite(current), removeBackground: true });
     broken.push({ kind: 'background', fix: { edit } });
   }
