@@ -1,7 +1,16 @@
 import { execFileSync } from 'node:child_process';
 import type { Browser, Page } from '@playwright/test';
 import { asFile, drawPatches, patchError } from './formatsSupport';
-import { button, expect, exportFile, importPhoto, openApp, test, tiles } from './support';
+import {
+  button,
+  expect,
+  exportFile,
+  importPhoto,
+  openApp,
+  test,
+  tiles,
+  waitForRemoval,
+} from './support';
 import { keepBackground, radio, showTool } from './toolsSupport';
 
 const photoOf = (width: number, height: number) =>
@@ -26,9 +35,10 @@ test('memory after 30 imports of 12 MP is within 20% of that after 5', async ({
 }) => {
   const photo = await photoOf(4000, 3000);
   async function importMany(count: number) {
-    for (let done = 0; done < count; done++) {
+    for (let number = 1; number <= count; number++) {
       await importPhoto(page, photo);
-      await keepBackground(page);
+      // Every fifth removal runs to its end, so both readings are at rest with the models loaded.
+      await (number % 5 === 0 ? waitForRemoval(page) : keepBackground(page));
       await button(page, 'Back').click();
     }
     await expect(tiles(page).first().locator('img')).toHaveCount(1);

@@ -139,10 +139,16 @@ export async function pasteFiles(page: Page, files: TestFile[]) {
   });
 }
 
+/** Waits until removal has ended, with or without a subject. */
+export const waitForRemoval = (page: Page) =>
+  expect(page.getByTestId('stage')).toHaveAttribute('data-state', /done|failed/, {
+    timeout: MODEL_TIMEOUT_MS,
+  });
+
 /** Waits until removal is done and the stage shows the final mask. */
 export async function waitForCutout(page: Page) {
   const stage = page.getByTestId('stage');
-  await expect(stage).toHaveAttribute('data-state', /done|failed/, { timeout: MODEL_TIMEOUT_MS });
+  await waitForRemoval(page);
   expect(await stage.getAttribute('data-state')).toBe('done');
   await expect(stage).toHaveAttribute('data-cutout', 'final');
 }
