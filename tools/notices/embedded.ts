@@ -13,7 +13,7 @@ function standard(name: string, licence: string, preface: string): Work {
   return { name, licence, text: `${preface}\n\n${standardText(licence)}` };
 }
 
-const CONVERTED = 'Converted to TensorFlow Lite for this app.';
+const CONVERTED = 'Changed for this app: made smaller and converted to TensorFlow Lite.';
 
 /** What ships inside an asset or another package, where no manifest declares it. */
 export const EMBEDDED: Work[] = [
